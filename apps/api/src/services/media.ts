@@ -1,0 +1,81 @@
+import type { MediaKind } from '@tiebeam/contracts';
+import { enqueueJob } from '../db/jobs';
+import { deleteUnattachedMedia, findReadableMedia, lockOwnMediaKeys } from '../db/media';
+import { runTransaction, type Queryable } from '../db/pool';
+import { createNotFoundError, HttpError } from '../lib/errors';
+import { DAY_MS, subtractMilliseconds } from '../lib/time';
+import type { ServerContext } from '../types/context';
+import type { StoredMedia } from '../types/media';
+
+const UNATTACHED_RETENTION_MS = 7 * DAY_MS;
+const DELETION_BATCH_SIZE = 200;
+
+type MediaObject = {
+  objectName: string;
+  contentType: string;
+  sizeBytes: number;
+  fileName: string | null;
+  isPublic: boolean;
+};
+
+export function buildVariantObjectName(key: string, width: number | string): string {
+  return `${key}-${width}`;
+}
+
+/** Returns the stored object to serve. A photo no wider than `width` has no variant, so its original is served. */
+export async function getMediaObject(
+  client: Queryable,
+  key: string,
+  viewerId: string | null,
+  width?: number,
+): Promise<MediaObject> {
+  const media = await findReadableMedia(client, key, viewerId);
+  if (!media) throw createNotFoundError();
+
+  const { contentType, sizeBytes, name: fileName, isPublic } = media;
+  const variantSize = width && media.variantSizes[width];
+  if (!variantSize) return { objectName: key, contentType, sizeBytes, fileName, isPublic };
+  return {
+    objectName: buildVariantObjectName(key, width),
+    contentType: 'image/webp',
+    sizeBytes: variantSize,
+    fileName,
+    isPublic,
+  };
+}
+
+/** Throws 422 on `fieldName` unless the user uploaded each of `keys` as `kind`. */
+export async function requireOwnMedia(
+  client: Queryable,
+  userId: string,
+  keys: string[],
+  kind: MediaKind,
+  fieldName: string,
+): Promise<void> {
+  const ownKeys = await lockOwnMediaKeys(client, userId, keys, kind);
+  if (keys.every((key) => ownKeys.includes(key))) return;
+
+  const message = `That ${kind} is no longer available. Add it again.`;
+  throw new HttpError(422, 'invalid_media', message, { fields: { [fieldName]: message } });
+}
+
+/** Enqueues the removal of the stored objects of `media` rows that this transaction deleted. */
+async function enqueueObjectDeletion(client: Queryable, deletedMedia: StoredMedia[]): Promise<void> {
+  const objectNames = deletedMedia.flatMap(({ key, variantSizes }) => [
+    key,
+    ...Object.keys(variantSizes).map((width) => buildVariantObjectName(key, width)),
+  ]);
+  if (objectNames.length > 0) await enqueueJob(client, 'deleteMediaObjects', { objectNames });
+}
+
+export async function deleteExpiredMedia({ pool, clock }: ServerContext): Promise<void> {
+  const createdBefore = subtractMilliseconds(clock.getDate(), UNATTACHED_RETENTION_MS);
+  let deletedCount: number;
+  do {
+    deletedCount = await runTransaction(pool, async (client) => {
+      const deletedMedia = await deleteUnattachedMedia(client, createdBefore, DELETION_BATCH_SIZE);
+      await enqueueObjectDeletion(client, deletedMedia);
+      return deletedMedia.length;
+    });
+  } while (deletedCount === DELETION_BATCH_SIZE);
+}

@@ -1,0 +1,55 @@
+import { createHash, randomBytes } from 'node:crypto';
+import type { SignInResult } from '@tiebeam/contracts';
+import type { Queryable } from '../db/pool';
+import {
+  deleteIdleSessions,
+  deleteSession,
+  findSessionByTokenHash,
+  insertSession,
+  updateSessionLastUsedAt,
+} from '../db/sessions';
+import { upsertUser } from '../db/users';
+import { DAY_MS, HOUR_MS, subtractMilliseconds } from '../lib/time';
+import type { ServerContext, Session } from '../types/context';
+
+const TOKEN_BYTE_COUNT = 32;
+const IDLE_TIMEOUT_MS = 90 * DAY_MS;
+// Recording every use would turn each read request into a write.
+const LAST_USE_WRITE_INTERVAL_MS = HOUR_MS;
+
+function hashToken(token: string): Buffer {
+  return createHash('sha256').update(token).digest();
+}
+
+/** Signs in the owner of a verified `email`, creating their account on the first sign-in. */
+export async function createSession(client: Queryable, email: string, now: Date): Promise<SignInResult> {
+  const userId = await upsertUser(client, email, now);
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  await insertSession(client, userId, hashToken(token), now);
+  return { token, userId };
+}
+
+/** Returns the unexpired session of the bearer token in `authorizationHeader`, and records its use. */
+export async function findActiveSession(
+  { pool, clock }: ServerContext,
+  authorizationHeader: string | undefined,
+): Promise<Session | undefined> {
+  const token = authorizationHeader?.match(/^Bearer +(\S+)$/i)?.[1];
+  if (!token) return undefined;
+  const session = await findSessionByTokenHash(pool, hashToken(token));
+  if (!session) return undefined;
+
+  const now = clock.getDate();
+  const idleMs = now.getTime() - Date.parse(session.lastUsedAt);
+  if (idleMs >= IDLE_TIMEOUT_MS) return undefined;
+  if (idleMs >= LAST_USE_WRITE_INTERVAL_MS) await updateSessionLastUsedAt(pool, session.id, now);
+  return session;
+}
+
+export async function revokeSession({ pool }: ServerContext, session: Session): Promise<void> {
+  await deleteSession(pool, session.id);
+}
+
+export async function deleteExpiredSessions({ pool, clock }: ServerContext): Promise<void> {
+  await deleteIdleSessions(pool, subtractMilliseconds(clock.getDate(), IDLE_TIMEOUT_MS));
+}

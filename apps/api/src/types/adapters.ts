@@ -1,0 +1,20 @@
+import type { Readable } from 'node:stream';
+
+export type Mail = { to: string; subject: string; text: string };
+
+export type Mailer = { sendMail(mail: Mail): Promise<void> };
+
+/** Both offsets are inclusive, as in an HTTP Range header. */
+export type ByteRange = { start: number; end: number };
+
+export type MediaStore = {
+  putObject(objectName: string, filePath: string): Promise<void>;
+  /** Rejects when the object cannot be opened, so the caller can still send an error status. */
+  readObject(objectName: string, range?: ByteRange): Promise<Readable>;
+  /** Resolves for a missing object too. */
+  deleteObject(objectName: string): Promise<void>;
+};
+
+export type Clock = { getDate(): Date };
+
+export type ServerAdapters = { mailer: Mailer; mediaStore: MediaStore; clock: Clock };

@@ -1,0 +1,4 @@
+/** Maps each job's name to its payload. Payloads hold ids, never users' text. */
+export type JobPayloads = {
+  deleteMediaObjects: { objectNames: string[] };
+};

@@ -1,0 +1,111 @@
+.profile,
+.project,
+.profile-sidebar,
+.profile-content,
+.project-summary,
+.project-photos {
+  display: grid;
+  align-content: start;
+  gap: 16px;
+}
+
+/* The card overlaps the masthead. */
+.masthead:has(+ .profile) {
+  margin-bottom: -104px;
+  padding-bottom: 104px;
+}
+
+.project-grid {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 16px 12px;
+}
+
+.project-grid a {
+  display: grid;
+}
+
+.project-grid img {
+  aspect-ratio: 10 / 7;
+  margin-bottom: 6px;
+  object-fit: cover;
+}
+
+.project-grid img,
+.project-photos img {
+  display: block;
+  width: 100%;
+  height: auto;
+  border-radius: 12px;
+  background: var(--surface);
+}
+
+.project-grid a:hover strong {
+  text-decoration: underline;
+}
+
+.next-page {
+  margin-top: 16px;
+}
+
+.empty {
+  padding-block: 40px;
+  text-align: center;
+}
+
+.project {
+  padding-top: 24px;
+}
+
+.project h1 {
+  font-size: 1.75rem;
+}
+
+.project-details {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 12px;
+  padding-block: 12px;
+}
+
+.project-details dd {
+  font-weight: 500;
+}
+
+.notice {
+  display: grid;
+  justify-items: center;
+  gap: 16px;
+  max-width: 440px;
+  padding-top: 72px;
+  text-align: center;
+}
+
+.notice .avatar {
+  width: 96px;
+  height: 96px;
+  font-size: 34px;
+}
+
+.notice .link {
+  padding: 14px;
+}
+
+@media (min-width: 560px) and (max-width: 899px) {
+  .profile {
+    max-width: 560px;
+  }
+}
+
+@media (min-width: 900px) {
+  .profile,
+  .project {
+    grid-template-columns: 400px 1fr;
+    gap: 40px;
+  }
+
+  .profile-content {
+    gap: 32px;
+    padding-top: 128px;
+  }
+}

@@ -1,0 +1,40 @@
+import {
+  buildEmailUrl,
+  buildMediaPath,
+  buildPhoneUrl,
+  formatCount,
+  formatDisplayUrl,
+  formatProfession,
+  getAvatarColor,
+  getCardColors,
+  getInitials,
+  joinDetails,
+  PHOTO_WIDTHS,
+} from '@tiebeam/contracts';
+import { Eta } from 'eta';
+import { TEMPLATE_DIRECTORY } from '../directories';
+
+const eta = new Eta({ views: TEMPLATE_DIRECTORY, cache: true });
+
+function buildSourceSet(photoKey: string): string {
+  return PHOTO_WIDTHS.map((width) => `${buildMediaPath(photoKey)}?width=${width} ${width}w`).join(', ');
+}
+
+const TEMPLATE_HELPERS = {
+  buildEmailUrl,
+  buildMediaPath,
+  buildPhoneUrl,
+  buildSourceSet,
+  formatCount,
+  formatDisplayUrl,
+  formatProfession,
+  getAvatarColor,
+  getCardColors,
+  getInitials,
+  joinDetails,
+};
+
+/** Templates read `data` and the helpers from `it`. The `<%= %>` tag escapes its value. */
+export function renderTemplate(templateName: string, data: object): string {
+  return eta.render(templateName, { ...TEMPLATE_HELPERS, ...data });
+}
