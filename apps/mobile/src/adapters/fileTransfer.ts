@@ -1,0 +1,36 @@
+import { File, Paths, UploadType } from 'expo-file-system';
+import { generateUuid } from '../lib/uuid';
+import type { FileTransfer } from '../types/adapters';
+
+/** `totalBytes` is not positive when the length is unknown. */
+function computeFraction(transferredBytes: number, totalBytes: number): number {
+  return totalBytes > 0 ? transferredBytes / totalBytes : 0;
+}
+
+export const fileTransfer: FileTransfer = {
+  uploadFile(uri, { url, headers, onProgress, signal }) {
+    return new File(uri).upload(url, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      // The server decides the type from the content.
+      mimeType: 'application/octet-stream',
+      headers,
+      signal,
+      onProgress: ({ bytesSent, totalBytes }) => onProgress(computeFraction(bytesSent, totalBytes)),
+    });
+  },
+
+  async downloadFile(storedName, { url, headers, onProgress, signal }) {
+    // Android leaves a partial file after a failure, so the download goes to the cache first.
+    const temporaryFile = new File(Paths.cache, generateUuid());
+    await File.downloadFileAsync(url, temporaryFile, {
+      headers,
+      signal,
+      onProgress: ({ bytesWritten, totalBytes }) => onProgress(computeFraction(bytesWritten, totalBytes)),
+    });
+
+    const destinationFile = new File(Paths.document, storedName);
+    destinationFile.parentDirectory.create({ idempotent: true, intermediates: true });
+    await temporaryFile.move(destinationFile, { overwrite: true });
+  },
+};

@@ -1,0 +1,27 @@
+import { PHOTO_WIDTHS } from '@tiebeam/contracts';
+import { Image, type ImageProps } from 'expo-image';
+import { useMemo, type ReactElement } from 'react';
+import { PixelRatio } from 'react-native';
+import { useAdapters } from '../state/AdaptersContext';
+import { useSession } from '../state/SessionContext';
+
+type Props = Omit<ImageProps, 'source'> & {
+  /** An `avatarUrl`, or the result of `buildMediaPath`. */
+  path: string;
+  /** The width on screen, in dp. Without it, the photo loads at full size. */
+  displayWidth?: number;
+};
+
+/** Loads the smallest stored copy of a photo that is sharp at `displayWidth`. */
+export function MediaImage({ path, displayWidth = Infinity, ...imageProps }: Props): ReactElement {
+  const { serverUrl } = useAdapters();
+  const { authHeaders } = useSession();
+  const variantWidth = PHOTO_WIDTHS.find((width) => width >= displayWidth * PixelRatio.get());
+  const variantPath = variantWidth ? `${path}?width=${variantWidth}` : path;
+  const source = useMemo(
+    () => ({ uri: serverUrl + variantPath, headers: authHeaders, cacheKey: variantPath }),
+    [serverUrl, variantPath, authHeaders],
+  );
+
+  return <Image cachePolicy="memory-disk" {...imageProps} source={source} recyclingKey={variantPath} />;
+}

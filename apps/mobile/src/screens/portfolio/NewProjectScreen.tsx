@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { ProjectEditor } from '../../components/projects/ProjectEditor';
+
+export function NewProjectScreen(): ReactElement {
+  return <ProjectEditor />;
+}

@@ -1,0 +1,17 @@
+import { lightColors, type ThemeColors } from './lightColors';
+import { palette } from './palette';
+
+export const darkColors: ThemeColors = {
+  ...lightColors,
+  header: '#0F1D31',
+  primary: '#2F6DBF',
+  background: palette.ink,
+  surface: '#132238',
+  mutedSurface: '#1B2D47',
+  border: '#243650',
+  text: '#F4F6FA',
+  secondaryText: '#9AA9BE',
+  link: '#8FB8E8',
+  error: '#FF8A80',
+  success: '#5FD39A',
+};

@@ -1,0 +1,4 @@
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+
+/** The minimum side of a control, in dp. Users wear gloves. */
+export const TOUCH_TARGET_SIZE = 48;

@@ -1,0 +1,48 @@
+import type { CreateAxiosDefaults } from 'axios';
+
+export type TokenStorage = {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+};
+
+/**
+ * Files in the document directory. A `storedName` is a relative path that starts with the user's id.
+ * Persist it instead of a URI, because the directory's own path changes when iOS updates the app.
+ */
+export type FileStorage = {
+  /** Moves a picked file out of the purgeable cache and returns its stored name. */
+  importFile(userId: string, sourceUri: string): Promise<string>;
+  getFileUri(storedName: string): string;
+  getFileSize(uri: string): Promise<number>;
+  hasFile(storedName: string): boolean;
+  deleteFile(storedName: string): void;
+  deleteUserFiles(userId: string): void;
+};
+
+type TransferRequest = {
+  url: string;
+  headers: Record<string, string>;
+  /** Receives the transferred fraction, from 0 to 1. */
+  onProgress(fraction: number): void;
+  signal: AbortSignal;
+};
+
+export type FileTransfer = {
+  /** Sends the file as the multipart field "file". Resolves for every HTTP status. */
+  uploadFile(uri: string, request: TransferRequest): Promise<{ status: number; body: string }>;
+  /** Rejects for a status outside 2xx. The file exists only once it is complete. */
+  downloadFile(storedName: string, request: TransferRequest): Promise<void>;
+};
+
+export type PhotoLibrary = { saveImage(uri: string): Promise<'saved' | 'permissionDenied'> };
+
+export type AppAdapters = {
+  /** The API's origin, without a trailing slash. */
+  serverUrl: string;
+  httpAdapter: CreateAxiosDefaults['adapter'];
+  tokenStorage: TokenStorage;
+  fileStorage: FileStorage;
+  fileTransfer: FileTransfer;
+  photoLibrary: PhotoLibrary;
+};

@@ -1,0 +1,7 @@
+export type ChoiceProps<Value> = {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | null;
+  onChange(value: Value): void;
+};

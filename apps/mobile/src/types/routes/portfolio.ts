@@ -1,0 +1,11 @@
+export type PortfolioRoutes = {
+  EditProfile: undefined;
+  Project: { projectId: string };
+  NewProject: undefined;
+  EditProject: { projectId: string };
+  ReorderProjects: undefined;
+  PhotoViewer: { photoKeys: string[]; initialIndex: number };
+  CardStudio: undefined;
+  QrCode: undefined;
+  Settings: undefined;
+};

@@ -1,0 +1,19 @@
+import NetInfo from '@react-native-community/netinfo';
+import { Alert, Appearance, TextInput } from 'react-native';
+
+/** Defines the React Native functions that the app calls and react-native-web lacks or leaves empty. */
+export function installBrowserPolyfills(): void {
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+  Appearance.setColorScheme = (scheme): void => {
+    document.documentElement.style.colorScheme = scheme === 'light' || scheme === 'dark' ? scheme : 'light dark';
+  };
+
+  Alert.alert = (title, message, buttons = []): void => {
+    const isConfirmed = window.confirm([title, message].filter(Boolean).join('\n\n'));
+    buttons.find((button) => (button.style !== 'cancel') === isConfirmed)?.onPress?.();
+  };
+
+  // In Chromium, NetInfo listens only to navigator.connection, which can miss these changes.
+  for (const eventName of ['online', 'offline']) window.addEventListener(eventName, () => void NetInfo.refresh());
+}
