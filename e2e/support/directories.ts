@@ -1,0 +1,4 @@
+import path from 'node:path';
+
+export const DEV_DIRECTORY = path.join(import.meta.dirname, '../../dev');
+export const PREVIEW_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
