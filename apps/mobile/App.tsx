@@ -10,6 +10,7 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import { AdaptersContext } from './src/state/AdaptersContext';
 import { AppearanceProvider } from './src/state/AppearanceContext';
 import { AuthProvider } from './src/state/AuthContext';
+import { IncomingLinkProvider } from './src/state/IncomingLinkContext';
 import { OverlayProvider } from './src/state/OverlayContext';
 import { FONT_FILES } from './src/theme/typography';
 import type { AppAdapters } from './src/types/adapters';
@@ -32,7 +33,9 @@ export function App({ adapters }: Props): ReactElement {
             <AppearanceProvider>
               <StatusBar style="light" />
               <OverlayProvider>
-                <AuthProvider>{(areFontsLoaded || fontError) && <RootNavigator />}</AuthProvider>
+                <IncomingLinkProvider>
+                  <AuthProvider>{(areFontsLoaded || fontError) && <RootNavigator />}</AuthProvider>
+                </IncomingLinkProvider>
               </OverlayProvider>
             </AppearanceProvider>
           </AdaptersContext>

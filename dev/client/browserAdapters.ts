@@ -1,3 +1,4 @@
+import { attachSocketHandlers } from '../../apps/mobile/src/adapters/socket';
 import type { AppAdapters, PhotoLibrary, TokenStorage } from '../../apps/mobile/src/types/adapters';
 import { browserFileTransfer, loadBrowserFileStorage } from './browserFiles';
 import { installBrowserPolyfills } from './browserPolyfills';
@@ -25,6 +26,7 @@ export async function createBrowserAdapters(): Promise<AppAdapters> {
   return {
     serverUrl: localStorage.getItem(SERVER_URL_KEY) ?? getDevServerUrl(location.hostname),
     httpAdapter: 'xhr',
+    openSocket: (url, token, handlers) => attachSocketHandlers(new WebSocket(`${url}?token=${token}`), handlers),
     tokenStorage,
     fileStorage: await loadBrowserFileStorage(),
     fileTransfer: browserFileTransfer,

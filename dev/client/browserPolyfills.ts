@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { Alert, Appearance, TextInput } from 'react-native';
+import { Alert, Appearance, BackHandler, TextInput } from 'react-native';
 
 /** Defines the React Native functions that the app calls and react-native-web lacks or leaves empty. */
 export function installBrowserPolyfills(): void {
@@ -13,6 +13,12 @@ export function installBrowserPolyfills(): void {
     const isConfirmed = window.confirm([title, message].filter(Boolean).join('\n\n'));
     buttons.find((button) => (button.style !== 'cancel') === isConfirmed)?.onPress?.();
   };
+
+  // react-native-web logs an error for every subscription.
+  BackHandler.addEventListener = () => ({ remove: () => undefined });
+
+  // A phone draws no focus outline around a text field.
+  document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
 
   // In Chromium, NetInfo listens only to navigator.connection, which can miss these changes.
   for (const eventName of ['online', 'offline']) window.addEventListener(eventName, () => void NetInfo.refresh());

@@ -8,6 +8,9 @@ export const idSchema = z.string('Choose an item.').regex(/^[1-9]\d{0,17}$/, 'Th
 /** The client's idempotency key for a create request. */
 export const clientIdSchema = z.guid('clientId must be a UUID.').toLowerCase();
 
+/** The body that changes a role in a Chapter or a group. */
+export const roleInputSchema = z.object({ role: z.enum(['admin', 'member'], 'role must be admin or member.') });
+
 function getMaxYear(): number {
   return new Date().getFullYear() + LIMITS.futureYearCount;
 }

@@ -1,3 +1,6 @@
+import { buildChapterMemberCondition } from './chapterVisibility';
+import { buildMessageAccessCondition } from './chatVisibility';
+import { buildPostAccessCondition } from './postVisibility';
 import { buildProjectAccessCondition } from './projectVisibility';
 import { buildProfileAccessCondition } from './visibility';
 
@@ -29,6 +32,27 @@ export function buildMediaAccessCondition(viewerId: string): string {
   return `(
     media.uploader_id = ${viewerId}
     OR ${buildPortfolioMediaCondition(viewerId)}
+    OR EXISTS (
+      SELECT
+      FROM post_photos
+      JOIN posts ON posts.id = post_photos.post_id
+      WHERE post_photos.media_key = media.key AND ${viewerId} IS NOT NULL
+        AND ${buildPostAccessCondition('posts', viewerId)}
+    )
+    OR EXISTS (
+      SELECT FROM messages WHERE messages.media_key = media.key AND ${buildMessageAccessCondition('messages', viewerId)}
+    )
+    OR EXISTS (
+      SELECT
+      FROM conversations
+      JOIN participants ON participants.conversation_id = conversations.id
+      WHERE conversations.photo_key = media.key AND participants.user_id = ${viewerId}
+    )
+    OR EXISTS (
+      SELECT
+      FROM chapter_files
+      WHERE storage_key = media.key AND ${buildChapterMemberCondition('chapter_files.chapter_id', viewerId)}
+    )
   )`;
 }
 
@@ -37,4 +61,8 @@ export const UNATTACHED_MEDIA_CONDITION = `(
   NOT EXISTS (SELECT FROM profiles WHERE avatar_key = media.key)
   AND NOT EXISTS (SELECT FROM cards WHERE logo_key = media.key)
   AND NOT EXISTS (SELECT FROM project_photos WHERE media_key = media.key)
+  AND NOT EXISTS (SELECT FROM post_photos WHERE media_key = media.key)
+  AND NOT EXISTS (SELECT FROM messages WHERE media_key = media.key)
+  AND NOT EXISTS (SELECT FROM conversations WHERE photo_key = media.key)
+  AND NOT EXISTS (SELECT FROM chapter_files WHERE storage_key = media.key)
 )`;

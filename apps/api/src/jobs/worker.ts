@@ -3,6 +3,7 @@ import { createJobLogger } from '../lib/jobLogger';
 import type { ServerContext } from '../types/context';
 import type { JobPayloads } from '../types/jobs';
 import { deleteExpiredData, deleteMediaObjects } from './cleanup';
+import { mailReport } from './reports';
 
 const JOB_CONCURRENCY = 4;
 
@@ -16,6 +17,7 @@ export async function startJobWorker(context: ServerContext): Promise<Runner> {
     taskList: {
       deleteExpiredData: () => deleteExpiredData(context),
       deleteMediaObjects: (payload) => deleteMediaObjects(context, payload as JobPayloads['deleteMediaObjects']),
+      mailReport: (payload) => mailReport(context, payload as JobPayloads['mailReport']),
     },
   });
 }

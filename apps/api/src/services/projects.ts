@@ -17,6 +17,7 @@ import { lockUser } from '../db/users';
 import { createNotFoundError, HttpError } from '../lib/errors';
 import { buildPage, type PageQuery } from '../lib/pagination';
 import type { ServerContext } from '../types/context';
+import { announceSharedItemDeletion } from './chatAnnouncements';
 import { requireOwnMedia } from './media';
 import { canViewProfile } from './profiles';
 
@@ -98,6 +99,7 @@ export async function deleteProject(pool: Pool, ownerId: string, projectId: stri
     await getOwnProject(client, projectId, ownerId);
 
     await deleteProjectRow(client, projectId);
+    await announceSharedItemDeletion(client, 'sharedProject', [projectId]);
     await updateProjectPositions(client, ownerId, await listProjectIds(client, ownerId));
   });
 }

@@ -1,15 +1,11 @@
 import {
   useInfiniteQuery,
-  type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type { Page } from '@tiebeam/contracts';
-
-type Cursor = string | null;
-
-export type PagedData<Item> = InfiniteData<Page<Item>, Cursor>;
+import type { Cursor, PagedData } from '../lib/queryData';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<PagedData<Item>>;
 

@@ -11,6 +11,10 @@ import type { IconName } from '../types/icons';
 import type { TabParams } from '../types/navigation';
 
 const TABS: Record<keyof TabParams, { label: string; icon: IconName; selectedIcon: IconName }> = {
+  Feed: { label: 'Feed', icon: 'home-outline', selectedIcon: 'home' },
+  Discover: { label: 'Discover', icon: 'compass-outline', selectedIcon: 'compass' },
+  Chapters: { label: 'Chapters', icon: 'business-outline', selectedIcon: 'business' },
+  Chats: { label: 'Chats', icon: 'chatbubbles-outline', selectedIcon: 'chatbubbles' },
   OwnProfile: { label: 'Profile', icon: 'person-outline', selectedIcon: 'person' },
 };
 

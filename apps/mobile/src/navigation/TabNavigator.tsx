@@ -1,5 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useIncomingLinks } from '../hooks/useIncomingLinks';
+import { usePushNotifications } from '../hooks/usePushNotifications';
+import { ChapterListScreen } from '../screens/chapters/ChapterListScreen';
+import { ChatListScreen } from '../screens/chat/ChatListScreen';
+import { FeedScreen } from '../screens/feed/FeedScreen';
+import { DiscoverScreen } from '../screens/people/DiscoverScreen';
 import { OwnProfileScreen } from '../screens/portfolio/OwnProfileScreen';
 import type { TabParams } from '../types/navigation';
 import { PillTabBar } from './PillTabBar';
@@ -7,8 +13,16 @@ import { PillTabBar } from './PillTabBar';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactElement {
+  // These navigate, so they run in the one screen that is mounted for as long as the member is signed in.
+  useIncomingLinks();
+  usePushNotifications();
+
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <PillTabBar {...props} />}>
+      <Tab.Screen name="Feed" component={FeedScreen} />
+      <Tab.Screen name="Discover" component={DiscoverScreen} />
+      <Tab.Screen name="Chapters" component={ChapterListScreen} />
+      <Tab.Screen name="Chats" component={ChatListScreen} />
       <Tab.Screen name="OwnProfile" component={OwnProfileScreen} />
     </Tab.Navigator>
   );

@@ -37,10 +37,16 @@ export type FileTransfer = {
 
 export type PhotoLibrary = { saveImage(uri: string): Promise<'saved' | 'permissionDenied'> };
 
+export type SocketHandlers = { onMessage(frame: string): void; onClose(code: number): void };
+
+/** `send` throws before the first frame arrives. No handler is called after `close`. */
+export type Socket = { send(frame: string): void; close(): void };
+
 export type AppAdapters = {
   /** The API's origin, without a trailing slash. */
   serverUrl: string;
   httpAdapter: CreateAxiosDefaults['adapter'];
+  openSocket(url: string, token: string, handlers: SocketHandlers): Socket;
   tokenStorage: TokenStorage;
   fileStorage: FileStorage;
   fileTransfer: FileTransfer;

@@ -3,6 +3,7 @@ import type { AppAdapters } from '../../src/types/adapters';
 import { device } from './device';
 import { fakeFileStorage, fakeFileTransfer } from './files';
 import { nodeAxios } from './nodeAxios';
+import { openNodeSocket } from './sockets';
 
 async function sendHttpRequest(config: InternalAxiosRequestConfig) {
   if (!device.isOnline) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
@@ -11,6 +12,7 @@ async function sendHttpRequest(config: InternalAxiosRequestConfig) {
 
 export const fakeAdapters = {
   httpAdapter: jest.fn(sendHttpRequest),
+  openSocket: jest.fn(openNodeSocket),
   tokenStorage: {
     readToken: jest.fn(async () => device.storedToken),
     writeToken: async (token) => void (device.storedToken = token),

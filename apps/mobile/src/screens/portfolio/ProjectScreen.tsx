@@ -32,7 +32,7 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
         <PersonItem
           user={project.owner}
           details={[`@${project.owner.handle}`]}
-          onPress={() => navigation.popTo('Tabs', { screen: 'OwnProfile' })}
+          onPress={() => navigation.navigate('Profile', { userId: project.ownerId })}
         />
         <View style={styles.sections}>
           <ProjectFacts project={project} />

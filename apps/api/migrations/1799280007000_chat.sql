@@ -1,0 +1,53 @@
+CREATE TABLE conversations (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  kind text NOT NULL CHECK (kind IN ('direct', 'group')),
+  name text,
+  photo_key uuid REFERENCES media,
+  add_policy text NOT NULL DEFAULT 'admins' CHECK (add_policy IN ('admins', 'all')),
+  edit_policy text NOT NULL DEFAULT 'admins' CHECK (edit_policy IN ('admins', 'all')),
+  last_sequence integer NOT NULL DEFAULT 0,
+  last_message_at timestamptz NOT NULL
+);
+CREATE INDEX ON conversations (photo_key) WHERE photo_key IS NOT NULL;
+
+CREATE TABLE participants (
+  conversation_id bigint NOT NULL REFERENCES conversations ON DELETE CASCADE,
+  user_id bigint NOT NULL REFERENCES profiles ON DELETE CASCADE,
+  role text NOT NULL CHECK (role IN ('admin', 'member')),
+  -- The participant reads the messages whose sequence is greater.
+  joined_sequence integer NOT NULL DEFAULT 0,
+  last_read_sequence integer NOT NULL DEFAULT 0,
+  muted_until timestamptz,
+  joined_at timestamptz NOT NULL,
+  PRIMARY KEY (conversation_id, user_id)
+);
+CREATE INDEX ON participants (user_id);
+
+CREATE TABLE messages (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  conversation_id bigint NOT NULL REFERENCES conversations ON DELETE CASCADE,
+  sequence integer NOT NULL,
+  sender_id bigint REFERENCES profiles ON DELETE SET NULL,
+  client_id text NOT NULL,
+  kind text NOT NULL CHECK (kind IN ('text', 'photo', 'video', 'file', 'sharedPost', 'sharedProject')),
+  body text,
+  media_key uuid REFERENCES media,
+  -- The id of a shared post or project. It has no foreign key, because the message outlives its target.
+  ref_id bigint,
+  reply_to_id bigint,
+  created_at timestamptz NOT NULL,
+  deleted_at timestamptz,
+  UNIQUE (conversation_id, sequence),
+  UNIQUE (sender_id, client_id)
+);
+CREATE INDEX ON messages (media_key) WHERE media_key IS NOT NULL;
+CREATE INDEX ON messages (ref_id, kind) WHERE ref_id IS NOT NULL;
+
+-- A row counts only until expires_at, so a crashed instance leaves nobody connected or viewing.
+CREATE UNLOGGED TABLE socket_connections (
+  id uuid PRIMARY KEY,
+  user_id bigint NOT NULL REFERENCES users ON DELETE CASCADE,
+  viewing_conversation_id bigint,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON socket_connections (user_id);

@@ -1,0 +1,31 @@
+import type { SharedKind } from '@tiebeam/contracts';
+import { buildBlockCondition } from './visibility';
+
+// The arguments other than `kind` are SQL expressions.
+
+/** True when the viewer may read the `messages` row named `messageAlias`. */
+export function buildMessageAccessCondition(messageAlias: string, viewerId: string): string {
+  return `EXISTS (
+    SELECT
+    FROM participants AS reader
+    WHERE reader.conversation_id = ${messageAlias}.conversation_id AND reader.user_id = ${viewerId}
+      AND reader.joined_sequence < ${messageAlias}.sequence
+  )`;
+}
+
+/** True when the owner of a post or project shared it in a message that the viewer may read. */
+export function buildSharedByOwnerCondition(
+  kind: SharedKind,
+  refId: string,
+  ownerId: string,
+  viewerId: string,
+): string {
+  return `EXISTS (
+    SELECT
+    FROM messages AS sharing_message
+    WHERE sharing_message.ref_id = ${refId} AND sharing_message.kind = '${kind}'
+      AND sharing_message.sender_id = ${ownerId}
+      AND ${buildMessageAccessCondition('sharing_message', viewerId)}
+      AND NOT ${buildBlockCondition(ownerId, viewerId)}
+  )`;
+}

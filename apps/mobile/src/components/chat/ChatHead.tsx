@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function ChatHead(): ReactElement | null {
+  return null; // STUB(chat-app)
+}

@@ -1,0 +1,3 @@
+export function useIncomingLinks(): void {
+  // STUB(people)
+}

@@ -1,0 +1,4 @@
+/** Registers the push token, and opens the screen of a tapped notification. */
+export function usePushNotifications(): void {
+  // STUB(notifications)
+}

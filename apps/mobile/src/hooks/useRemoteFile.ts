@@ -1,0 +1,49 @@
+import { useMutation } from '@tanstack/react-query';
+import * as Sharing from 'expo-sharing';
+import { useState } from 'react';
+import { buildDownloadName } from '../lib/downloadNames';
+import { useAdapters } from '../state/AdaptersContext';
+import { useOverlay } from '../state/OverlayContext';
+import { useSession } from '../state/SessionContext';
+
+type Options = {
+  /** The file's path on the server. */
+  path: string;
+  fileName: string;
+  /** True for content that changes under one path, which is then downloaded on every opening. */
+  isMutable?: boolean;
+};
+
+type RemoteFile = {
+  /** Downloads the file unless it is on the phone, then shows the system's sheet to open or share it. */
+  openFile(): void;
+  /** The downloaded fraction, or null while the file is not being opened. */
+  progress: number | null;
+  isAvailableOffline: boolean;
+};
+
+export function useRemoteFile({ path, fileName, isMutable = false }: Options): RemoteFile {
+  const { fileStorage } = useAdapters();
+  const { userId, transfers } = useSession();
+  const { showError } = useOverlay();
+  const [progress, setProgress] = useState(0);
+  const storedName = buildDownloadName(userId, path, fileName);
+  const isAvailableOffline = !isMutable && fileStorage.hasFile(storedName);
+
+  const opening = useMutation({
+    async mutationFn(openedPath: string) {
+      setProgress(isAvailableOffline ? 1 : 0);
+      if (!isAvailableOffline) await transfers.downloadFile(openedPath, storedName, { onProgress: setProgress });
+      await Sharing.shareAsync(fileStorage.getFileUri(storedName));
+    },
+    onError: showError,
+  });
+  // A recycled list row can show another file while the download continues.
+  const isOpening = opening.isPending && opening.variables === path;
+
+  function openFile(): void {
+    if (!isOpening) opening.mutate(path);
+  }
+
+  return { openFile, progress: isOpening ? progress : null, isAvailableOffline };
+}

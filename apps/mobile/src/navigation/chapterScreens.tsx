@@ -1,0 +1,3 @@
+import { Stack } from './stack';
+
+export const chapterScreens = <Stack.Group>{null}</Stack.Group>; // STUB(chapters)

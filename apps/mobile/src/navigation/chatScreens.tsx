@@ -1,0 +1,3 @@
+import { Stack } from './stack';
+
+export const chatScreens = <Stack.Group>{null}</Stack.Group>; // STUB(chat-app)

@@ -1,0 +1,4 @@
+export type ChapterRoutes = {
+  Chapter: { chapterId: string; tab?: 'posts' | 'members' | 'files' | 'events' };
+  ChapterEvent: { eventId: string };
+};

@@ -1,0 +1,1 @@
+export type FeedRoutes = { Post: { postId: string }; ComposePost: { chapterId?: string } };

@@ -1,0 +1,1 @@
+export type NotificationRoutes = { Activity: undefined; NotificationSettings: undefined };

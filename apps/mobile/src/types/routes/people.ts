@@ -1,0 +1,1 @@
+export type PeopleRoutes = { Profile: { userId: string }; ScanCode: undefined };

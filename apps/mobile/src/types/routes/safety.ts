@@ -1,0 +1,1 @@
+export type SafetyRoutes = { BlockedUsers: undefined };

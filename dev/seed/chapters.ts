@@ -1,0 +1,6 @@
+import type { ServerContext } from '../../apps/api/src/types/context';
+import type { DemoUsers } from './people';
+
+export async function seedChapters(_context: ServerContext, _users: DemoUsers): Promise<void> {
+  // STUB(chapters)
+}

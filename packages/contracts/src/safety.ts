@@ -1,0 +1,1 @@
+export type ReportTargetKind = 'profile' | 'post' | 'project' | 'recommendation' | 'message';
