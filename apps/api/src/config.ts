@@ -32,6 +32,7 @@ const environmentSchema = z.object({
   MEDIA_DIRECTORY: z.string().optional(),
   S3_BUCKET: z.string().optional(),
   S3_ENDPOINT: httpUrlSchema.optional(),
+  AWS_REGION: z.string().optional(),
   PUSH_GATEWAY_URL: httpUrlSchema.optional(),
   TRUSTED_PROXY_COUNT: createIntegerSchema(0, 10).default(0),
   RATE_LIMIT_PER_MINUTE: createIntegerSchema(1, 1_000_000_000).default(600),
@@ -63,6 +64,7 @@ function parseMediaStoreConfig(variables: z.infer<typeof environmentSchema>): Me
   if (directory && !bucket) return { kind: 'disk', directory };
   if (directory || !bucket) throw new ConfigError('Exactly one of MEDIA_DIRECTORY and S3_BUCKET is required');
   if (!endpoint) throw new ConfigError('S3_ENDPOINT is required with S3_BUCKET');
+  if (!variables.AWS_REGION) throw new ConfigError('AWS_REGION is required with S3_BUCKET');
   return { kind: 's3', bucket, endpoint };
 }
 

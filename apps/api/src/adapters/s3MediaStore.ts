@@ -6,6 +6,8 @@ import type { MediaStore } from '../types/adapters';
 
 const CONNECTION_TIMEOUT_MS = 3000;
 const SOCKET_TIMEOUT_MS = 30_000;
+// Each download holds a socket for as long as the phone takes, so the default of 50 would block other reads.
+const AGENT_OPTIONS = { maxSockets: Infinity };
 
 /** The SDK reads the region and credentials from its own environment variables. */
 export function createS3MediaStore(bucket: string, endpoint: string): MediaStore {
@@ -14,7 +16,12 @@ export function createS3MediaStore(bucket: string, endpoint: string): MediaStore
     forcePathStyle: true,
     // The default sends aws-chunked bodies, which many S3-compatible servers store verbatim.
     requestChecksumCalculation: 'WHEN_REQUIRED',
-    requestHandler: { connectionTimeout: CONNECTION_TIMEOUT_MS, socketTimeout: SOCKET_TIMEOUT_MS },
+    requestHandler: {
+      connectionTimeout: CONNECTION_TIMEOUT_MS,
+      socketTimeout: SOCKET_TIMEOUT_MS,
+      httpAgent: AGENT_OPTIONS,
+      httpsAgent: AGENT_OPTIONS,
+    },
   });
 
   return {
