@@ -11,9 +11,12 @@ CREATE TABLE posts (
   created_at timestamptz NOT NULL,
   UNIQUE (client_id, author_id)
 );
-CREATE INDEX ON posts (author_id, id);
-CREATE INDEX ON posts (chapter_id, id) WHERE chapter_id IS NOT NULL;
+CREATE INDEX ON posts (author_id);
 CREATE INDEX ON posts (project_id) WHERE project_id IS NOT NULL;
+-- The feed finds the ids of a page in these three indexes, without reading the table.
+CREATE INDEX ON posts (id) INCLUDE (author_id) WHERE chapter_id IS NULL;
+CREATE INDEX ON posts (author_id, id) WHERE chapter_id IS NULL;
+CREATE INDEX ON posts (chapter_id, id) INCLUDE (author_id) WHERE chapter_id IS NOT NULL;
 
 CREATE TABLE post_photos (
   post_id bigint NOT NULL REFERENCES posts ON DELETE CASCADE,
@@ -29,3 +32,19 @@ CREATE TABLE likes (
   PRIMARY KEY (post_id, user_id)
 );
 CREATE INDEX ON likes (user_id);
+
+-- A trigger also counts the likes that a cascade deletes.
+CREATE FUNCTION update_like_count() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  IF TG_OP = 'INSERT' THEN
+    UPDATE posts SET like_count = like_count + 1 WHERE id = NEW.post_id;
+  ELSE
+    UPDATE posts SET like_count = like_count - 1 WHERE id = OLD.post_id;
+  END IF;
+  RETURN NULL;
+END;
+$$;
+
+CREATE TRIGGER update_like_count AFTER INSERT OR DELETE ON likes
+FOR EACH ROW EXECUTE FUNCTION update_like_count();

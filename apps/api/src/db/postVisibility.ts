@@ -2,17 +2,31 @@ import { buildChapterMemberCondition } from './chapterVisibility';
 import { buildSharedByOwnerCondition } from './chatVisibility';
 import { buildBlockCondition, buildProfileAccessCondition } from './visibility';
 
-/** True when the viewer may see the `posts` row named `postAlias`. The arguments are SQL expressions. */
+// The arguments are SQL expressions. A profile post is one that belongs to no Chapter.
+
+/** True when the viewer is in the audience of the author's profile posts. */
+export function buildProfilePostCondition(authorId: string, viewerId: string): string {
+  return `(
+    SELECT ${buildProfileAccessCondition('post_author', viewerId)}
+    FROM profiles AS post_author
+    WHERE post_author.user_id = ${authorId}
+  )`;
+}
+
+/** True when the viewer is in the audience of the Chapter post named `postAlias`. */
+export function buildChapterPostCondition(postAlias: string, viewerId: string): string {
+  return `(
+    ${buildChapterMemberCondition(`${postAlias}.chapter_id`, viewerId)}
+    AND NOT ${buildBlockCondition(`${postAlias}.author_id`, viewerId)}
+  )`;
+}
+
+/** True when the viewer may see the `posts` row named `postAlias`. */
 export function buildPostAccessCondition(postAlias: string, viewerId: string): string {
   const authorId = `${postAlias}.author_id`;
   return `CASE
-    WHEN ${postAlias}.chapter_id IS NOT NULL THEN
-      ${buildChapterMemberCondition(`${postAlias}.chapter_id`, viewerId)} AND NOT ${buildBlockCondition(authorId, viewerId)}
-    ELSE (
-      SELECT ${buildProfileAccessCondition('post_author', viewerId)}
-        OR ${buildSharedByOwnerCondition('sharedPost', `${postAlias}.id`, authorId, viewerId)}
-      FROM profiles AS post_author
-      WHERE post_author.user_id = ${authorId}
-    )
+    WHEN ${postAlias}.chapter_id IS NOT NULL THEN ${buildChapterPostCondition(postAlias, viewerId)}
+    ELSE ${buildProfilePostCondition(authorId, viewerId)}
+      OR ${buildSharedByOwnerCondition('sharedPost', `${postAlias}.id`, authorId, viewerId)}
   END`;
 }
