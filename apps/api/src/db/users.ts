@@ -21,3 +21,14 @@ export async function findUserEmail(client: Queryable, userId: string): Promise<
 export async function lockUser(client: Queryable, userId: string): Promise<void> {
   await client.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
 }
+
+/** Takes the lock of `lockUser` on several users, in id order so that two callers cannot deadlock. */
+export async function lockUsers(client: Queryable, userIds: string[]): Promise<void> {
+  await client.query('SELECT FROM users WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE', [userIds]);
+}
+
+/** True for a suspended or blocked profile too. */
+export async function hasProfile(client: Queryable, userId: string): Promise<boolean> {
+  const { rowCount } = await client.query('SELECT FROM profiles WHERE user_id = $1', [userId]);
+  return rowCount === 1;
+}
