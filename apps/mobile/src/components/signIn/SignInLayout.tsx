@@ -8,6 +8,7 @@ import { useStyles } from '../../hooks/useStyles';
 import { defineStyles, palette, radius, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { GridPattern } from '../GridPattern';
+import { LegalNotice } from './LegalNotice';
 
 // Keeps the submit button, which is under the focused field, above the keyboard.
 const KEYBOARD_OFFSET = 120;
@@ -54,6 +55,7 @@ export function SignInLayout({ title, explanation, children }: Props): ReactElem
             </View>
             {children}
           </View>
+          <LegalNotice />
         </KeyboardAwareScrollView>
       </SafeAreaView>
     </LinearGradient>
