@@ -10,6 +10,7 @@ import { startServer, type RunningServer } from '../../apps/api/src/server';
 import type { Mail } from '../../apps/api/src/types/adapters';
 import { seedDemoData } from '../seed';
 import { createDatabaseIfMissing, DATABASE_URL } from './database';
+import { FakePushSender, type RecordedPush } from './FakePushSender';
 import { addPreviewSupport } from './previewSupport';
 import { findSignInCode, startLoopbackSmtpServer } from './smtpServer';
 
@@ -22,6 +23,10 @@ function getLanAddress(): string {
 function printMail(mail: Mail): void {
   const code = findSignInCode(mail);
   console.log(code ? `Sign-in code for ${mail.to}: ${code}` : `Mail to ${mail.to}: ${mail.subject}\n${mail.text}`);
+}
+
+function printPush({ data, title, body }: RecordedPush): void {
+  console.log(`Push to user ${data.recipientId}: ${title}: ${body}`);
 }
 
 export async function startDevServer(): Promise<RunningServer> {
@@ -38,6 +43,7 @@ export async function startDevServer(): Promise<RunningServer> {
   });
   const adapters = {
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+    pushSender: new FakePushSender(printPush),
     mediaStore: await createMediaStore(config.mediaStore),
     clock: systemClock,
   };

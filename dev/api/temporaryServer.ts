@@ -10,12 +10,14 @@ import { startServer, type RunningServer } from '../../apps/api/src/server';
 import type { Mail, ServerAdapters } from '../../apps/api/src/types/adapters';
 import { createTemporaryDatabase } from './database';
 import { FakeClock } from './FakeClock';
+import { FakePushSender } from './FakePushSender';
 import { findSignInCode, startLoopbackSmtpServer } from './smtpServer';
 
 export type ServerInstance = RunningServer & { url: string };
 
 export type TemporaryServer = ServerInstance & {
   clock: FakeClock;
+  pushSender: FakePushSender;
   mediaDirectory: string;
   receivedMails: Mail[];
   findLatestSignInCode(email: string): string | undefined;
@@ -54,6 +56,7 @@ export async function startTemporaryServer({
   });
   const adapters = {
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+    pushSender: new FakePushSender(),
     mediaStore: await createDiskMediaStore(mediaDirectory),
     clock: new FakeClock(),
   };
@@ -62,6 +65,7 @@ export async function startTemporaryServer({
   return {
     ...instance,
     clock: adapters.clock,
+    pushSender: adapters.pushSender,
     mediaDirectory,
     receivedMails,
     findLatestSignInCode: (email) =>

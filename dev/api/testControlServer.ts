@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express from 'express';
 import { createSession } from '../../apps/api/src/services/sessions';
+import { waitForJobs } from '../../apps/api/test/support/waiting';
 import { startTemporaryServer, type TemporaryServer } from './temporaryServer';
 
 // The API cannot run inside Jest's React Native environment, so Jest forks this process. It hosts one
@@ -29,6 +30,13 @@ app.post('/:workerId/sessions', async (request, response) => {
 app.get('/:workerId/mails', async (request, response) => {
   const server = await getServer(request.params.workerId);
   response.json(server.receivedMails);
+});
+
+// Waits for the due jobs first, so an empty list means that no push was sent.
+app.get('/:workerId/pushes/:token', async (request, response) => {
+  const server = await getServer(request.params.workerId);
+  await waitForJobs(server);
+  response.json(server.pushSender.listPushes(request.params.token));
 });
 
 app.post('/:workerId/clock', async (request, response) => {

@@ -1,4 +1,5 @@
 import { pino } from 'pino';
+import { createGorushPushSender } from './adapters/gorushPushSender';
 import { createMediaStore } from './adapters/mediaStore';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { systemClock } from './adapters/systemClock';
@@ -8,8 +9,10 @@ import { startServer } from './server';
 async function main(): Promise<void> {
   const config = parseConfig(process.env);
   const logger = pino();
+  if (!config.pushGatewayUrl) logger.warn('Push is off because PUSH_GATEWAY_URL is not set');
   const adapters = {
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+    pushSender: config.pushGatewayUrl ? createGorushPushSender(config.pushGatewayUrl, logger) : null,
     mediaStore: await createMediaStore(config.mediaStore),
     clock: systemClock,
   };

@@ -6,6 +6,11 @@ export async function enqueueJob<Name extends keyof JobPayloads>(
   client: Queryable,
   name: Name,
   payload: JobPayloads[Name],
+  delaySeconds = 0,
 ): Promise<void> {
-  await client.query('SELECT FROM graphile_worker.add_job($1, $2::json)', [name, JSON.stringify(payload)]);
+  await client.query('SELECT FROM graphile_worker.add_job($1, $2::json, run_at => now() + make_interval(secs => $3))', [
+    name,
+    JSON.stringify(payload),
+    delaySeconds,
+  ]);
 }

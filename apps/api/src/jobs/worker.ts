@@ -3,6 +3,7 @@ import { createJobLogger } from '../lib/jobLogger';
 import type { ServerContext } from '../types/context';
 import type { JobPayloads } from '../types/jobs';
 import { deleteExpiredData, deleteMediaObjects } from './cleanup';
+import { deliverPushes, retryPush } from './push';
 import { mailReport } from './reports';
 
 const JOB_CONCURRENCY = 4;
@@ -18,6 +19,9 @@ export async function startJobWorker(context: ServerContext): Promise<Runner> {
       deleteExpiredData: () => deleteExpiredData(context),
       deleteMediaObjects: (payload) => deleteMediaObjects(context, payload as JobPayloads['deleteMediaObjects']),
       mailReport: (payload) => mailReport(context, payload as JobPayloads['mailReport']),
+      pushMessages: (payload) => deliverPushes(context, payload as JobPayloads['pushMessages']),
+      pushActivities: (payload) => deliverPushes(context, payload as JobPayloads['pushActivities']),
+      retryPush: (payload) => retryPush(context, payload as JobPayloads['retryPush']),
     },
   });
 }

@@ -1,6 +1,27 @@
+import { notificationPrefsUpdateSchema, pushTokenSchema } from '@tiebeam/contracts';
 import { Router } from 'express';
+import { getNotificationPrefs, updateNotificationPrefs } from '../db/notificationPrefs';
+import { savePushToken } from '../db/pushTokens';
+import { getSession, getUserId } from '../middleware/authentication';
 import type { ServerContext } from '../types/context';
 
-export function createNotificationRouter(_context: ServerContext): Router {
-  return Router(); // STUB(notifications)
+export function createNotificationRouter({ pool }: ServerContext): Router {
+  const router = Router();
+
+  router.get('/me/notification-prefs', async (request, response) => {
+    response.json(await getNotificationPrefs(pool, getUserId(request)));
+  });
+
+  router.put('/me/notification-prefs', async (request, response) => {
+    const userId = getUserId(request);
+    await updateNotificationPrefs(pool, userId, notificationPrefsUpdateSchema.parse(request.body));
+    response.json(await getNotificationPrefs(pool, userId));
+  });
+
+  router.put('/me/push-token', async (request, response) => {
+    await savePushToken(pool, getSession(request).id, pushTokenSchema.parse(request.body));
+    response.status(204).end();
+  });
+
+  return router;
 }

@@ -1,4 +1,8 @@
+import type { Activity, Page } from '@tiebeam/contracts';
+import { insertActivities, listActivities, lockChapterRecipients, lockRecipient } from '../db/activities';
+import { enqueueJob } from '../db/jobs';
 import type { Queryable } from '../db/pool';
+import { buildPage, type PageQuery } from '../lib/pagination';
 
 /** A Chapter post, file or event goes to every other active member of the Chapter. */
 export type ActivityEvent = { actorId: string } & (
@@ -13,6 +17,21 @@ export type ActivityEvent = { actorId: string } & (
 );
 
 /** Adds the event to its recipients' activity and enqueues their pushes, in the transaction of `client`. */
-export async function recordActivity(_client: Queryable, _event: ActivityEvent, _now: Date): Promise<void> {
-  // STUB(notifications)
+export async function recordActivity(client: Queryable, event: ActivityEvent, now: Date): Promise<void> {
+  const recipientIds =
+    'recipientId' in event
+      ? await lockRecipient(client, event.recipientId)
+      : await lockChapterRecipients(client, event.chapterId);
+  const activities = await insertActivities(client, recipientIds, event, now);
+
+  const activityIds = activities.filter((activity) => activity.hasPushToken).map((activity) => activity.id);
+  if (activityIds.length > 0) await enqueueJob(client, 'pushActivities', { activityIds });
+}
+
+export async function getActivityPage(
+  client: Queryable,
+  userId: string,
+  page: PageQuery<string>,
+): Promise<Page<Activity>> {
+  return buildPage(await listActivities(client, userId, page), page.limit, (activity) => activity.id);
 }

@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import type { PushData, PushToken } from '@tiebeam/contracts';
 
 export type Mail = { to: string; subject: string; text: string };
 
@@ -17,4 +18,10 @@ export type MediaStore = {
 
 export type Clock = { getDate(): Date };
 
-export type ServerAdapters = { mailer: Mailer; mediaStore: MediaStore; clock: Clock };
+export type PushResult = 'ok' | 'invalidToken' | 'error';
+
+/** `send` never rejects. */
+export type PushSender = { send(token: PushToken, title: string, body: string, data: PushData): Promise<PushResult> };
+
+/** `pushSender` is null when push is off. */
+export type ServerAdapters = { mailer: Mailer; pushSender: PushSender | null; mediaStore: MediaStore; clock: Clock };
