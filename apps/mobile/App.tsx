@@ -5,6 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from './src/components/crash/CrashBoundary';
 import { watchConnectivity } from './src/lib/connectivity';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { AdaptersContext } from './src/state/AdaptersContext';
@@ -26,21 +27,23 @@ export function App({ adapters }: Props): ReactElement {
   useEffect(() => watchConnectivity(), []);
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <AdaptersContext value={adapters}>
-            <AppearanceProvider>
-              <StatusBar style="light" />
-              <OverlayProvider>
-                <IncomingLinkProvider>
-                  <AuthProvider>{(areFontsLoaded || fontError) && <RootNavigator />}</AuthProvider>
-                </IncomingLinkProvider>
-              </OverlayProvider>
-            </AppearanceProvider>
-          </AdaptersContext>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <CrashBoundary crashReporter={adapters.crashReporter}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <AdaptersContext value={adapters}>
+              <AppearanceProvider>
+                <StatusBar style="light" />
+                <OverlayProvider>
+                  <IncomingLinkProvider>
+                    <AuthProvider>{(areFontsLoaded || fontError) && <RootNavigator />}</AuthProvider>
+                  </IncomingLinkProvider>
+                </OverlayProvider>
+              </AppearanceProvider>
+            </AdaptersContext>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </CrashBoundary>
   );
 }

@@ -2,6 +2,8 @@ import { attachSocketHandlers } from '../../apps/mobile/src/adapters/socket';
 import type { AppAdapters, PhotoLibrary, TokenStorage } from '../../apps/mobile/src/types/adapters';
 import { browserFileTransfer, loadBrowserFileStorage } from './browserFiles';
 import { installBrowserPolyfills } from './browserPolyfills';
+import { consoleCrashReporter } from './consoleCrashReporter';
+import { browserPushNotifications } from './fakePush';
 import { getDevServerUrl } from './serverUrl';
 
 const TOKEN_KEY = 'tiebeam.dev.token';
@@ -31,5 +33,7 @@ export async function createBrowserAdapters(): Promise<AppAdapters> {
     fileStorage: await loadBrowserFileStorage(),
     fileTransfer: browserFileTransfer,
     photoLibrary,
+    pushNotifications: browserPushNotifications,
+    crashReporter: consoleCrashReporter,
   };
 }

@@ -1,3 +1,4 @@
+import type { PushToken } from '@tiebeam/contracts';
 import type { CreateAxiosDefaults } from 'axios';
 
 export type TokenStorage = {
@@ -42,6 +43,27 @@ export type SocketHandlers = { onMessage(frame: string): void; onClose(code: num
 /** `send` throws before the first frame arrives. No handler is called after `close`. */
 export type Socket = { send(frame: string): void; close(): void };
 
+export type Unsubscribe = () => void;
+
+/** After "denied", only the system's settings can grant the permission. */
+export type PushPermission = 'undetermined' | 'granted' | 'denied';
+
+export type PushNotifications = {
+  getPermission(): Promise<PushPermission>;
+  /** Shows the system's dialog, and resolves once the user has answered. */
+  requestPermission(): Promise<void>;
+  /** Calls `onToken` with the current token, and again whenever the system replaces it. */
+  watchToken(onToken: (pushToken: PushToken) => void): Unsubscribe;
+  /** Shows a banner for each push that arrives while the app is open, and calls `onPush`. */
+  showForegroundPushes(onPush: () => void): Unsubscribe;
+  /** Calls `onTap` with the data of each tapped push, starting with the one that launched the app. */
+  watchTaps(onTap: (data: unknown) => void): Unsubscribe;
+  /** Removes the delivered pushes from the notification centre. */
+  dismissPushes(): Promise<void>;
+};
+
+export type CrashReporter = { reportError(error: unknown): void };
+
 export type AppAdapters = {
   /** The API's origin, without a trailing slash. */
   serverUrl: string;
@@ -51,4 +73,6 @@ export type AppAdapters = {
   fileStorage: FileStorage;
   fileTransfer: FileTransfer;
   photoLibrary: PhotoLibrary;
+  pushNotifications: PushNotifications;
+  crashReporter: CrashReporter;
 };

@@ -3,6 +3,7 @@ import type { AppAdapters } from '../../src/types/adapters';
 import { device } from './device';
 import { fakeFileStorage, fakeFileTransfer } from './files';
 import { nodeAxios } from './nodeAxios';
+import { fakePushNotifications } from './pushDevice';
 import { openNodeSocket } from './sockets';
 
 async function sendHttpRequest(config: InternalAxiosRequestConfig) {
@@ -21,4 +22,6 @@ export const fakeAdapters = {
   fileStorage: fakeFileStorage,
   fileTransfer: fakeFileTransfer,
   photoLibrary: { saveImage: jest.fn(async (): Promise<'saved' | 'permissionDenied'> => 'saved') },
+  pushNotifications: fakePushNotifications,
+  crashReporter: { reportError: jest.fn() },
 } satisfies Omit<AppAdapters, 'serverUrl'>;
