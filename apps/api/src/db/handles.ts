@@ -1,5 +1,5 @@
 import { getFirstRow, type Queryable } from './pool';
-import { buildBlockCondition } from './visibility';
+import { buildProfileHiddenCondition } from './visibility';
 
 export type HandleOwner = { userId: string; currentHandle: string };
 
@@ -49,7 +49,7 @@ export async function findHandleOwner(
                profiles.handle = $1
                OR EXISTS (SELECT FROM handle_changes WHERE former_handle = $1 AND changed_at > $2)
              )
-             AND NOT ${buildBlockCondition('profiles.user_id', '$3')}`,
+             AND NOT ${buildProfileHiddenCondition('profiles', '$3')}`,
     values: [handle, retiredAfter, viewerId],
   });
   return rows[0];

@@ -7,7 +7,7 @@ import { buildProfileAccessCondition } from './visibility';
 /** True when the current `media` row is an avatar, a card logo or a project photo that the viewer may see. */
 function buildPortfolioMediaCondition(viewerId: string): string {
   return `(
-    EXISTS (SELECT FROM profiles WHERE avatar_key = media.key)
+    EXISTS (SELECT FROM profiles WHERE avatar_key = media.key AND NOT is_suspended)
     OR EXISTS (
       SELECT
       FROM project_photos

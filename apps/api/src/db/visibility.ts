@@ -9,11 +9,16 @@ export function buildBlockCondition(firstUserId: string, secondUserId: string): 
   )`;
 }
 
+/** True when a suspension or a block hides all of the `profiles` row named `profileAlias` from the viewer. */
+export function buildProfileHiddenCondition(profileAlias: string, viewerId: string): string {
+  return `(${profileAlias}.is_suspended OR ${buildBlockCondition(`${profileAlias}.user_id`, viewerId)})`;
+}
+
 /** True when the viewer may see the whole of the `profiles` row named `profileAlias`. */
 export function buildProfileAccessCondition(profileAlias: string, viewerId: string): string {
   const ownerId = `${profileAlias}.user_id`;
   return `(
-    NOT ${buildBlockCondition(ownerId, viewerId)}
+    NOT ${buildProfileHiddenCondition(profileAlias, viewerId)}
     AND (
       ${profileAlias}.is_public
       OR ${ownerId} IS NOT DISTINCT FROM ${viewerId}

@@ -33,6 +33,9 @@ const OUTAGE_CODE = /^(ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN|
 // pg gives these errors no code.
 const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded when|Query read timeout|Client has encountered)/;
 
+const FOREIGN_KEY_VIOLATION = '23503';
+const DEADLOCK_DETECTED = '40P01';
+
 /** Maps any thrown value to the error that the client receives. */
 export function convertToHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
@@ -45,6 +48,9 @@ export function convertToHttpError(error: unknown): HttpError {
   const { status, code, message } = error as { status?: number; code?: string; message?: string };
   if (status === 413) return new HttpError(413, 'too_large', 'That is too much to send at once.');
   if (status && status < 500) return new HttpError(400, 'malformed_request', 'The request could not be read.');
+  // The write raced with the deletion of the row that it references.
+  if (code === FOREIGN_KEY_VIOLATION) return createNotFoundError();
+  if (code === DEADLOCK_DETECTED) return createUnavailableError(error);
   if (OUTAGE_CODE.test(code ?? '') || OUTAGE_MESSAGE.test(message ?? '')) return createUnavailableError(error);
   return new HttpError(500, 'internal_error', 'Something went wrong. Try again.', { cause: error });
 }

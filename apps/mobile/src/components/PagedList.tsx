@@ -1,11 +1,12 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useIsOnline } from '../hooks/useIsOnline';
 import type { PagedQuery } from '../hooks/usePagedQuery';
 import { getVisibleData } from '../lib/queryData';
 import { QueryStatusView } from './QueryStatusView';
 
 type Props<Item> = Omit<FlashListProps<Item>, 'data' | 'onRefresh' | 'ListEmptyComponent' | 'ListFooterComponent'> & {
+  ref?: Ref<FlashListRef<Item>>;
   query: PagedQuery<Item>;
   emptyView: ReactElement;
   footer?: ReactNode;

@@ -4,6 +4,7 @@ import { EmptyListView } from '../components/EmptyListView';
 import { QueryStatusView } from '../components/QueryStatusView';
 import { TabScreenLayout } from '../components/TabScreenLayout';
 import { useAccount } from '../hooks/useAccount';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { OnboardingScreen } from '../screens/account/OnboardingScreen';
 import { SignInCodeScreen } from '../screens/account/SignInCodeScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
@@ -24,16 +25,22 @@ function SignedOutNavigator(): ReactElement {
   );
 }
 
+function OnboardingNavigator(): ReactElement {
+  return (
+    <NavigationHost>
+      <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      </Stack.Navigator>
+    </NavigationHost>
+  );
+}
+
 function SignedInNavigator(): ReactElement {
   const accountQuery = useAccount();
 
   if (accountQuery.data?.profile) return <MemberNavigator />;
-  if (accountQuery.data)
-    return (
-      <NavigationHost>
-        <OnboardingScreen />
-      </NavigationHost>
-    );
+  if (accountQuery.data) return <OnboardingNavigator />;
   return (
     <TabScreenLayout title="Tiebeam">
       <QueryStatusView query={accountQuery} />

@@ -19,6 +19,7 @@ export type TabParams = {
 type RootRoutes = {
   SignIn: undefined;
   SignInCode: { email: string };
+  Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 };
 
