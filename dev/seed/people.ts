@@ -8,6 +8,13 @@ export type DemoPerson = {
   projects: (Omit<ProjectInput, 'photoKeys'> & { scene: SceneName })[];
 };
 
+const NO_LICENSE = { licenseNumber: null, expiresOn: null };
+
+/** Relative to the current year, so that the same demo licences are expired whenever the seed runs. */
+function buildExpiryDate(yearOffset: number): string {
+  return `${new Date().getFullYear() + yearOffset}-06-30`;
+}
+
 /** Fictional people and projects. */
 export const DEMO_PEOPLE = {
   maya: {
@@ -19,8 +26,15 @@ export const DEMO_PEOPLE = {
       headline: 'Principal, Okafor Studio',
       location: 'Portland, OR',
       credentials: [
-        { name: 'AIA', issuer: 'American Institute of Architects', year: 2014 },
-        { name: 'LEED AP', issuer: 'GBCI', year: 2017 },
+        {
+          name: 'RA',
+          issuer: 'Oregon State board',
+          year: 2013,
+          licenseNumber: 'ARI-11482',
+          expiresOn: buildExpiryDate(2),
+        },
+        { name: 'AIA', issuer: 'American Institute of Architects', year: 2014, ...NO_LICENSE },
+        { name: 'LEED AP', issuer: 'GBCI', year: 2017, ...NO_LICENSE },
       ],
     },
     card: { template: 3, accentHex: '#F2A33A', phone: '+1 503 555 0142' },
@@ -55,7 +69,22 @@ export const DEMO_PEOPLE = {
       profession: 'engineer',
       headline: 'Structural engineer',
       location: 'Seattle, WA',
-      credentials: [{ name: 'PE, SE', issuer: 'Washington State board', year: 2012 }],
+      credentials: [
+        {
+          name: 'PE, SE',
+          issuer: 'Washington State board',
+          year: 2012,
+          licenseNumber: '48213',
+          expiresOn: buildExpiryDate(1),
+        },
+        {
+          name: 'Bridge Inspector',
+          issuer: 'Oregon DOT',
+          year: 2018,
+          licenseNumber: 'BI-0931',
+          expiresOn: buildExpiryDate(-1),
+        },
+      ],
     },
     card: { template: 2, accentHex: '#1D5AA3', phone: '+1 206 555 0117' },
     projects: [
@@ -79,7 +108,15 @@ export const DEMO_PEOPLE = {
       profession: 'contractor',
       headline: 'Owner, Delgado Builders',
       location: 'Salem, OR',
-      credentials: [{ name: 'General Contractor', issuer: 'Oregon CCB', year: 2009 }],
+      credentials: [
+        {
+          name: 'General Contractor',
+          issuer: 'Oregon CCB',
+          year: 2009,
+          licenseNumber: '187204',
+          expiresOn: buildExpiryDate(1),
+        },
+      ],
     },
     card: { template: 1, accentHex: '#B4502A', phone: '+1 503 555 0188' },
     projects: [{ scene: 'frame', title: 'Mill Race Apartments', role: 'General contractor', year: 2026 }],

@@ -57,7 +57,7 @@ export const DEFAULT_CARD: Card = {
   logoKey: null,
 };
 
-/** The card as others receive it. A hidden or empty field is absent. */
+/** The card as others receive it. A hidden or empty field is absent, as is an expired credential. */
 export type CardContent = Pick<Card, 'template' | 'accentHex' | 'shownFields'> & {
   name?: string;
   headline?: string;
@@ -68,14 +68,17 @@ export type CardContent = Pick<Card, 'template' | 'accentHex' | 'shownFields'> &
   logoKey?: string;
 };
 
-type CardOwner = { displayName: string; headline: string; credentials: { name: string }[] };
+type CardOwner = { displayName: string; headline: string; credentials: { name: string; isExpired: boolean }[] };
 
 export function buildCardContent(card: Card, owner: CardOwner): CardContent {
   function getShownValue<Value extends string | string[]>(field: CardField, value: Value | null): Value | undefined {
     return card.shownFields.includes(field) && value?.length ? value : undefined;
   }
 
-  const credentialNames = owner.credentials.slice(0, LIMITS.cardCredentialCount).map(({ name }) => name);
+  const credentialNames = owner.credentials
+    .filter(({ isExpired }) => !isExpired)
+    .slice(0, LIMITS.cardCredentialCount)
+    .map(({ name }) => name);
   return {
     template: card.template,
     accentHex: card.accentHex,

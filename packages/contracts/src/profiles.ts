@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import type { CardContent } from './cards';
 import { optionalYearSchema, type Page } from './common';
-import type { UserSummary } from './display';
+import { joinDetails, type UserSummary } from './display';
 import { LIMITS } from './limits';
 import { mediaKeySchema } from './media';
 import type { Project } from './projects';
-import { createLineSchema, createOptionalTextSchema, normalizePastedText } from './text';
+import { createClearableSchema, createLineSchema, createOptionalTextSchema, normalizePastedText } from './text';
 
 export const professionSchema = z.enum(['architect', 'engineer', 'contractor', 'other'], 'Choose your profession.');
 export type Profession = z.infer<typeof professionSchema>;
@@ -31,12 +31,40 @@ export const handleSchema = z
   .max(LIMITS.maxHandleLength, HANDLE_ERROR)
   .regex(/^[a-z0-9_]+$/, HANDLE_ERROR);
 
+const DATE_ERROR = 'Enter a date, like 2030-06-30.';
+
+const calendarDateSchema = z.string(DATE_ERROR).overwrite(normalizePastedText).pipe(z.iso.date(DATE_ERROR));
+
 const credentialSchema = z.object({
   name: createLineSchema(LIMITS.titleLength).min(1, 'Enter the credential, or remove it.'),
   issuer: createOptionalTextSchema(createLineSchema(LIMITS.titleLength)).default(''),
   year: optionalYearSchema.default(null),
+  licenseNumber: createClearableSchema(createLineSchema(LIMITS.nameLength)).default(null),
+  expiresOn: createClearableSchema(calendarDateSchema).default(null),
 });
-export type Credential = z.infer<typeof credentialSchema>;
+export type CredentialInput = z.infer<typeof credentialSchema>;
+
+/** As stated by its holder. `isExpired` is true from the day after `expiresOn`, in UTC on the server's clock. */
+export type Credential = CredentialInput & { isExpired: boolean };
+
+/** Formats "2030-06-30" as "30 June 2030", in every time zone. */
+export function formatCalendarDate(calendarDate: string): string {
+  return new Date(calendarDate).toLocaleDateString('en-GB', {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+    timeZone: 'UTC',
+  });
+}
+
+export function formatCredentialDetails({ issuer, year, licenseNumber }: Credential): string {
+  return joinDetails([issuer, year, licenseNumber && `No. ${licenseNumber}`]);
+}
+
+/** Returns the empty string for a credential without an expiry date. */
+export function formatCredentialExpiry({ expiresOn, isExpired }: Credential): string {
+  return expiresOn ? `${isExpired ? 'Expired' : 'Expires'} ${formatCalendarDate(expiresOn)}` : '';
+}
 
 export const profileInputSchema = z.object({
   displayName: createLineSchema(LIMITS.nameLength).min(1, 'Enter your name.'),

@@ -1,4 +1,11 @@
-import { LIMITS, type Card, type Profile, type ProfileInput, type Project } from '@tiebeam/contracts';
+import {
+  LIMITS,
+  type Card,
+  type CredentialInput,
+  type Profile,
+  type ProfileInput,
+  type Project,
+} from '@tiebeam/contracts';
 import { CARD_COLUMNS } from './cards';
 import type { Queryable } from './pool';
 import { PROJECT_COLUMNS } from './projects';
@@ -8,9 +15,10 @@ import { buildBlockCondition, buildProfileAccessCondition } from './visibility';
 export type ProfileFields = Required<ProfileInput>;
 
 /** Holds every field whatever `hasAccess` is; the service removes what the viewer may not see. */
-export type ProfileRow = Omit<Profile, 'publicUrl' | 'card' | 'projects'> & {
+export type ProfileRow = Omit<Profile, 'publicUrl' | 'credentials' | 'card' | 'projects'> & {
   hasAccess: boolean;
   avatarKey: string | null;
+  credentials: CredentialInput[];
   card: Card | null;
   /** The first page, and one more project if a second page exists. */
   projects: Project[];

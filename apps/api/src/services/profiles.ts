@@ -3,6 +3,8 @@ import {
   DEFAULT_CARD,
   LIMITS,
   type Account,
+  type Credential,
+  type CredentialInput,
   type OwnProfile,
   type Profile,
   type ProfileInput,
@@ -13,6 +15,7 @@ import { findProfile, findProfileAccess, findProfileFields, upsertProfile, type 
 import { findUserEmail, lockUser } from '../db/users';
 import { createNotFoundError } from '../lib/errors';
 import { buildPage } from '../lib/pagination';
+import { DAY_MS } from '../lib/time';
 import { buildVcard } from '../lib/vcard';
 import type { ServerContext } from '../types/context';
 import { claimChosenHandle, claimGeneratedHandle, retireHandle } from './handles';
@@ -21,12 +24,21 @@ import { requireOwnMedia } from './media';
 const PROFILE_NOT_FOUND = 'This profile is not available.';
 const DEFAULT_FIELDS = { headline: '', location: '', avatarKey: null, credentials: [], isPublic: true };
 
-function buildProfile({ config }: ServerContext, row: ProfileRow): Profile {
+function markExpiredCredentials(credentials: CredentialInput[], now: Date): Credential[] {
+  return credentials.map((credential) => ({
+    ...credential,
+    isExpired: credential.expiresOn !== null && Date.parse(credential.expiresOn) + DAY_MS <= now.getTime(),
+  }));
+}
+
+function buildProfile({ config, clock }: ServerContext, row: ProfileRow): Profile {
   const { hasAccess, avatarKey, card, projects, ...fields } = row;
+  const credentials = markExpiredCredentials(row.credentials, clock.getDate());
   return {
     ...fields,
+    credentials,
     publicUrl: `${config.publicUrl}/u/${row.handle}`,
-    card: buildCardContent(card ?? DEFAULT_CARD, row),
+    card: buildCardContent(card ?? DEFAULT_CARD, { displayName: row.displayName, headline: row.headline, credentials }),
     projects: buildPage(projects, LIMITS.defaultPageSize, (project) => project.position),
   };
 }
