@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { clientIdSchema, idSchema, optionalYearSchema } from './common';
+import type { Contributor } from './contributors';
 import type { UserSummary } from './display';
 import { LIMITS } from './limits';
 import { mediaKeySchema, type Photo } from './media';
@@ -32,6 +33,18 @@ export type ProjectInput = z.infer<typeof projectInputSchema>;
 
 export const projectOrderSchema = z.object({ projectIds: z.array(idSchema).max(LIMITS.projectCount) });
 
+const PORTFOLIO_SELECTION_ERROR = `Choose 1 to ${LIMITS.portfolioProjectCount} projects.`;
+
+/** `projectIds` is comma-separated, in the order of the document's pages. A repeated id counts once. */
+export const portfolioQuerySchema = z.object({
+  projectIds: z
+    .string(PORTFOLIO_SELECTION_ERROR)
+    .transform((list) => [...new Set(list.split(/[,\s]+/).filter(Boolean))])
+    .pipe(
+      z.array(idSchema).min(1, PORTFOLIO_SELECTION_ERROR).max(LIMITS.portfolioProjectCount, PORTFOLIO_SELECTION_ERROR),
+    ),
+});
+
 export type Project = {
   id: string;
   ownerId: string;
@@ -48,4 +61,4 @@ export type Project = {
   updatedAt: string;
 };
 
-export type ProjectDetail = Project & { owner: UserSummary; photos: Photo[] };
+export type ProjectDetail = Project & { owner: UserSummary; photos: Photo[]; contributors: Contributor[] };

@@ -33,7 +33,7 @@ export async function getProject(
   return project;
 }
 
-async function getOwnProject(client: Queryable, projectId: string, userId: string): Promise<ProjectDetail> {
+export async function getOwnProject(client: Queryable, projectId: string, userId: string): Promise<ProjectDetail> {
   const project = await getProject(client, projectId, userId);
   if (project.ownerId !== userId) throw new HttpError(403, 'forbidden', 'Only its owner can change this project.');
   return project;
