@@ -10,7 +10,7 @@ import { CARD_COLUMNS } from './cards';
 import type { Queryable } from './pool';
 import { PROJECT_COLUMNS } from './projects';
 import { buildUserSummaryColumns } from './userSummaries';
-import { buildBlockCondition, buildProfileAccessCondition } from './visibility';
+import { buildBlockCondition, buildProfileAccessCondition, buildProfileHiddenCondition } from './visibility';
 
 export type ProfileFields = Required<ProfileInput>;
 
@@ -46,9 +46,9 @@ const FIND_PROFILE = `
       ) AS project
     ) AS projects
   FROM profiles
-  WHERE user_id = $1 AND NOT ${buildBlockCondition('$1', '$2')}`;
+  WHERE user_id = $1 AND NOT ${buildProfileHiddenCondition('profiles', '$2')}`;
 
-/** Returns undefined when the profile does not exist or a block hides it. */
+/** Returns undefined when the profile does not exist or a suspension or a block hides it. */
 export async function findProfile(
   client: Queryable,
   userId: string,
@@ -66,9 +66,9 @@ const FIND_PROFILE_ACCESS = `
   SELECT ${buildProfileAccessCondition('profiles', '$2')} AS "hasAccess",
     ${buildBlockCondition('$1', '$2')} AS "isBlocked"
   FROM profiles
-  WHERE user_id = $1`;
+  WHERE user_id = $1 AND NOT is_suspended`;
 
-/** Returns undefined when the profile does not exist. */
+/** Returns undefined when the profile does not exist or is suspended. */
 export async function findProfileAccess(
   client: Queryable,
   userId: string,
