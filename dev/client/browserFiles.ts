@@ -31,6 +31,7 @@ export async function loadBrowserFileStorage(): Promise<FileStorage> {
       await storeBlob(storedName, await readBlob(sourceUri));
       return storedName;
     },
+    moveFile: async (sourceUri, storedName) => storeBlob(storedName, await readBlob(sourceUri)),
     getFileUri: (storedName) => objectUrlsByName.get(storedName) ?? '',
     getFileSize: async (uri) => (await readBlob(uri)).size,
     hasFile: (storedName) => objectUrlsByName.has(storedName),

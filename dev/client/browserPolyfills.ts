@@ -14,6 +14,12 @@ export function installBrowserPolyfills(): void {
     buttons.find((button) => (button.style !== 'cancel') === isConfirmed)?.onPress?.();
   };
 
+  // Desktop browsers have no share sheet, so a file is downloaded and a link is copied.
+  navigator.share = async ({ url, text = '' } = {}) => {
+    if (url) Object.assign(document.createElement('a'), { href: url, download: '' }).click();
+    else await navigator.clipboard.writeText(text);
+  };
+
   // react-native-web logs an error for every subscription.
   BackHandler.addEventListener = () => ({ remove: () => undefined });
 

@@ -2,14 +2,20 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { generateUuid } from '../lib/uuid';
 import type { FileStorage } from '../types/adapters';
 
+async function moveFile(sourceUri: string, storedName: string): Promise<void> {
+  const destinationFile = new File(Paths.document, storedName);
+  destinationFile.parentDirectory.create({ idempotent: true, intermediates: true });
+  await new File(sourceUri).move(destinationFile, { overwrite: true });
+}
+
 export const fileStorage: FileStorage = {
   async importFile(userId, sourceUri) {
-    const sourceFile = new File(sourceUri);
-    const storedName = `${userId}/${generateUuid()}${sourceFile.extension}`;
-    new Directory(Paths.document, userId).create({ idempotent: true });
-    await sourceFile.move(new File(Paths.document, storedName));
+    const storedName = `${userId}/${generateUuid()}${new File(sourceUri).extension}`;
+    await moveFile(sourceUri, storedName);
     return storedName;
   },
+
+  moveFile,
 
   getFileUri: (storedName) => new File(Paths.document, storedName).uri,
 

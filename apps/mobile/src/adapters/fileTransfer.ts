@@ -1,6 +1,7 @@
 import { File, Paths, UploadType } from 'expo-file-system';
 import { generateUuid } from '../lib/uuid';
 import type { FileTransfer } from '../types/adapters';
+import { fileStorage } from './fileStorage';
 
 /** `totalBytes` is not positive when the length is unknown. */
 function computeFraction(transferredBytes: number, totalBytes: number): number {
@@ -28,9 +29,6 @@ export const fileTransfer: FileTransfer = {
       signal,
       onProgress: ({ bytesWritten, totalBytes }) => onProgress(computeFraction(bytesWritten, totalBytes)),
     });
-
-    const destinationFile = new File(Paths.document, storedName);
-    destinationFile.parentDirectory.create({ idempotent: true, intermediates: true });
-    await temporaryFile.move(destinationFile, { overwrite: true });
+    await fileStorage.moveFile(temporaryFile.uri, storedName);
   },
 };

@@ -61,7 +61,15 @@ export async function openSession(
   };
 }
 
-export async function deleteLocalUserData({ fileStorage }: AppAdapters, userId: string): Promise<void> {
+export async function deleteLocalUserData(
+  { fileStorage, pushNotifications }: AppAdapters,
+  userId: string,
+): Promise<void> {
   fileStorage.deleteUserFiles(userId);
-  await Promise.all([clearUserStorage(userId), Image.clearDiskCache(), Image.clearMemoryCache()]);
+  await Promise.all([
+    clearUserStorage(userId),
+    Image.clearDiskCache(),
+    Image.clearMemoryCache(),
+    pushNotifications.dismissPushes(),
+  ]);
 }

@@ -14,6 +14,8 @@ export type TokenStorage = {
 export type FileStorage = {
   /** Moves a picked file out of the purgeable cache and returns its stored name. */
   importFile(userId: string, sourceUri: string): Promise<string>;
+  /** Moves a file to `storedName`, replacing any file of that name. */
+  moveFile(sourceUri: string, storedName: string): Promise<void>;
   getFileUri(storedName: string): string;
   getFileSize(uri: string): Promise<number>;
   hasFile(storedName: string): boolean;

@@ -33,9 +33,12 @@ export function listStoredNames(userId: string) {
 export const fakeFileStorage: FileStorage = {
   async importFile(userId, sourceUri) {
     const storedName = `${userId}/${randomUUID()}`;
+    await fakeFileStorage.moveFile(sourceUri, storedName);
+    return storedName;
+  },
+  async moveFile(sourceUri, storedName) {
     contentsByUri.set(DOCUMENT_DIRECTORY + storedName, readFile(sourceUri));
     contentsByUri.delete(sourceUri);
-    return storedName;
   },
   getFileUri: (storedName) => DOCUMENT_DIRECTORY + storedName,
   getFileSize: async (uri) => readFile(uri).length,
