@@ -55,7 +55,7 @@ export type Activity = {
   /** As in PushData. */
   targetId: string;
   actor: UserSummary;
-  /** The Chapter's name or the project's title, or empty. */
+  /** The Chapter's name or the title of a project that the recipient may see, or empty. */
   subjectName: string;
   /** The start of a post or a recommendation, a file's name, an event's title or a contributor's role, or empty. */
   detail: string;
@@ -79,7 +79,7 @@ export function formatActivityAction({ kind, subjectName }: Pick<Activity, 'kind
     chapterPost: `posted in ${subjectName}`,
     chapterFile: `added a file to ${subjectName}`,
     chapterEvent: `scheduled an event in ${subjectName}`,
-    contributorRequest: `asked to credit you on ${subjectName}`,
+    contributorRequest: `asked to credit you on ${subjectName || 'a private project'}`,
     contributorConfirmation: `confirmed their role on ${subjectName}`,
   };
   return actionsByKind[kind];

@@ -1,5 +1,5 @@
 import type { Activity, Conversation, Message, NotificationPrefs, PushToken } from '@tiebeam/contracts';
-import { ACTIVITY_ACCESS_CONDITION, ACTIVITY_COLUMNS, ACTIVITY_TABLES } from './activities';
+import { ACTIVITY_ACCESS_CONDITION, ACTIVITY_COLUMNS, ACTIVITY_JOINS } from './activities';
 import { buildMessageAccessCondition } from './chatVisibility';
 import { buildNotificationPrefsJson } from './notificationPrefs';
 import type { Queryable } from './pool';
@@ -67,7 +67,7 @@ export async function listActivityRecipients(
   const { rows } = await client.query<ActivityRecipientRow>({
     name: 'listActivityPushRecipients',
     text: `SELECT ${RECIPIENT_COLUMNS}, ${ACTIVITY_COLUMNS}
-           FROM ${ACTIVITY_TABLES}
+           FROM activities ${ACTIVITY_JOINS}
            JOIN push_tokens ON push_tokens.user_id = activities.recipient_id
            WHERE activities.id = ANY ($1) AND ${ACTIVITY_ACCESS_CONDITION}`,
     values: [activityIds],

@@ -1,5 +1,5 @@
 import type { Activity, Page } from '@tiebeam/contracts';
-import { insertActivities, listActivities, lockChapterRecipients, lockRecipient } from '../db/activities';
+import { insertActivities, listActivities, lockChapterRecipients } from '../db/activities';
 import { enqueueJob } from '../db/jobs';
 import type { Queryable } from '../db/pool';
 import { buildPage, type PageQuery } from '../lib/pagination';
@@ -19,9 +19,7 @@ export type ActivityEvent = { actorId: string } & (
 /** Adds the event to its recipients' activity and enqueues their pushes, in the transaction of `client`. */
 export async function recordActivity(client: Queryable, event: ActivityEvent, now: Date): Promise<void> {
   const recipientIds =
-    'recipientId' in event
-      ? await lockRecipient(client, event.recipientId)
-      : await lockChapterRecipients(client, event.chapterId);
+    'recipientId' in event ? [event.recipientId] : await lockChapterRecipients(client, event.chapterId);
   const activities = await insertActivities(client, recipientIds, event, now);
 
   const activityIds = activities.filter((activity) => activity.hasPushToken).map((activity) => activity.id);

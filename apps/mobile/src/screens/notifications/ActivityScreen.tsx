@@ -15,9 +15,11 @@ export function ActivityScreen({ navigation }: ScreenProps<'Activity'>): ReactEl
   const openNotification = useOpenNotification();
   useMarkActivityRead(query.data?.pages[0]?.items[0]?.id);
 
+  /** A contributor request opens its project, or the owner's profile when the project is private. */
   function openActivity(activity: Activity): void {
-    if (activity.kind === 'contributorRequest') navigation.navigate('Project', { projectId: activity.targetId });
-    else openNotification(activity);
+    if (activity.kind !== 'contributorRequest') openNotification(activity);
+    else if (activity.subjectName) navigation.navigate('Project', { projectId: activity.targetId });
+    else navigation.navigate('Profile', { userId: activity.actor.userId });
   }
 
   return (
