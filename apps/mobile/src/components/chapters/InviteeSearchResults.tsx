@@ -1,0 +1,59 @@
+import type { Person } from '@tiebeam/contracts';
+import type { ReactElement } from 'react';
+import { useInvitations } from '../../hooks/useChapterMembers';
+import { usePeoplePicker } from '../../hooks/usePeopleSearch';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { formatPersonDetails } from '../../lib/formatting';
+import { ActionButton } from '../ActionButton';
+import { Divider } from '../Divider';
+import { EmptyListView } from '../EmptyListView';
+import { PagedList } from '../PagedList';
+import { PersonItem } from '../PersonItem';
+
+const STATUS_LABELS = { sending: 'Invite', invited: 'Invited', active: 'Member' };
+
+type Props = { chapterId: string; query: string };
+
+export function InviteeSearchResults({ chapterId, query }: Props): ReactElement {
+  const navigation = useStackNavigation();
+  const peopleQuery = usePeoplePicker(query);
+  const { getInvitationStatus, sendInvitation } = useInvitations(chapterId);
+
+  function renderPerson(person: Person): ReactElement {
+    const status = getInvitationStatus(person.handle);
+    const label = status ? STATUS_LABELS[status] : 'Invite';
+    return (
+      <PersonItem
+        user={person}
+        details={[`@${person.handle}`, person.profession ? formatPersonDetails(person) : '']}
+        accessory={
+          <ActionButton
+            label={label}
+            accessibilityLabel={`${label} ${person.displayName}`}
+            variant={status ? 'outlined' : 'primary'}
+            isBusy={status === 'sending'}
+            isDisabled={status !== undefined}
+            onPress={() => sendInvitation(person.handle)}
+          />
+        }
+        onPress={() => navigation.navigate('Profile', { userId: person.userId })}
+      />
+    );
+  }
+
+  return (
+    <PagedList
+      query={peopleQuery}
+      keyExtractor={(person) => person.userId}
+      renderItem={({ item }) => renderPerson(item)}
+      ItemSeparatorComponent={Divider}
+      emptyView={
+        <EmptyListView
+          icon="search-outline"
+          title={query.trim() ? 'Nobody found' : 'Find people to invite'}
+          message="Search by name or username. They need a Tiebeam account."
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { PagedData } from './queryData';
+
+/** Finds an item in the cached lists under `listKey`, so that its own screen opens at once and offline. */
+export function findListedItem<Item extends { id: string }>(
+  queryClient: QueryClient,
+  listKey: QueryKey,
+  itemId: string,
+): Item | undefined {
+  return queryClient
+    .getQueriesData<PagedData<Item>>({ queryKey: listKey })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((item) => item.id === itemId);
+}

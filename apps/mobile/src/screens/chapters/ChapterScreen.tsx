@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { ChapterActions } from '../../components/chapters/ChapterActions';
+import { ChapterHeading } from '../../components/chapters/ChapterHeading';
+import { EventList } from '../../components/chapters/EventList';
+import { FileList } from '../../components/chapters/FileList';
+import { InvitationCard } from '../../components/chapters/InvitationCard';
+import { MemberList } from '../../components/chapters/MemberList';
+import { EmptyListView } from '../../components/EmptyListView';
+import { ChapterPostList } from '../../components/posts/ChapterPostList';
+import { QueryStatusView } from '../../components/QueryStatusView';
+import { StackScreenLayout } from '../../components/StackScreenLayout';
+import { TabStrip } from '../../components/TabStrip';
+import { useChapter } from '../../hooks/useChapters';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { getVisibleData } from '../../lib/queryData';
+import type { ScreenProps } from '../../types/navigation';
+import type { ChapterTab } from '../../types/routes/chapters';
+
+const TAB_OPTIONS: { value: ChapterTab; label: string }[] = [
+  { value: 'posts', label: 'Posts' },
+  { value: 'members', label: 'Members' },
+  { value: 'files', label: 'Files' },
+  { value: 'events', label: 'Events' },
+];
+
+export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): ReactElement {
+  const { chapterId, tab = 'posts' } = route.params;
+  const closeScreen = useCloseScreen();
+  const chapterQuery = useChapter(chapterId);
+  const chapter = getVisibleData(chapterQuery);
+
+  if (!chapter) {
+    return (
+      <StackScreenLayout title="Chapter">
+        <QueryStatusView query={chapterQuery} />
+      </StackScreenLayout>
+    );
+  }
+
+  if (chapter.state === 'invited') {
+    return (
+      <StackScreenLayout title="Invitation">
+        <ScrollView>
+          <EmptyListView
+            icon="mail-open-outline"
+            title="You are invited"
+            message="Accept to see this Chapter's members, posts, files and events."
+          />
+          <InvitationCard invitation={chapter} onDeclined={closeScreen} />
+        </ScrollView>
+      </StackScreenLayout>
+    );
+  }
+
+  return (
+    <StackScreenLayout
+      title={<></>}
+      actions={<ChapterActions chapter={chapter} />}
+      headerContent={<ChapterHeading chapter={chapter} />}
+    >
+      <TabStrip
+        label="Chapter sections"
+        options={TAB_OPTIONS}
+        value={tab}
+        onChange={(nextTab) => navigation.setParams({ tab: nextTab })}
+      />
+      {tab === 'posts' && <ChapterPostList chapterId={chapterId} />}
+      {tab === 'members' && <MemberList chapter={chapter} />}
+      {tab === 'files' && <FileList chapter={chapter} />}
+      {tab === 'events' && <EventList chapter={chapter} />}
+    </StackScreenLayout>
+  );
+}

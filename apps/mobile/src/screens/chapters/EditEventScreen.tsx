@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { EventEditor } from '../../components/chapters/EventEditor';
+import { QueryStatusView } from '../../components/QueryStatusView';
+import { StackScreenLayout } from '../../components/StackScreenLayout';
+import { useEvent } from '../../hooks/useEvents';
+import type { ScreenProps } from '../../types/navigation';
+
+export function EditEventScreen({ route }: ScreenProps<'EditEvent'>): ReactElement {
+  const eventQuery = useEvent(route.params.eventId);
+
+  if (eventQuery.data) return <EventEditor chapterId={eventQuery.data.chapterId} event={eventQuery.data} />;
+  return (
+    <StackScreenLayout title="Edit event">
+      <QueryStatusView query={eventQuery} />
+    </StackScreenLayout>
+  );
+}
