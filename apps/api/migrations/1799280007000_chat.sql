@@ -1,12 +1,18 @@
 CREATE TABLE conversations (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   kind text NOT NULL CHECK (kind IN ('direct', 'group')),
+  -- The two user ids of a direct conversation, sorted and joined by a colon.
+  pair_key text UNIQUE,
+  created_by bigint REFERENCES profiles ON DELETE SET NULL,
+  client_id uuid,
   name text,
   photo_key uuid REFERENCES media,
   add_policy text NOT NULL DEFAULT 'admins' CHECK (add_policy IN ('admins', 'all')),
   edit_policy text NOT NULL DEFAULT 'admins' CHECK (edit_policy IN ('admins', 'all')),
   last_sequence integer NOT NULL DEFAULT 0,
-  last_message_at timestamptz NOT NULL
+  -- Milliseconds, like the page cursor that holds it.
+  last_message_at timestamptz(3) NOT NULL,
+  UNIQUE (created_by, client_id)
 );
 CREATE INDEX ON conversations (photo_key) WHERE photo_key IS NOT NULL;
 
@@ -18,7 +24,9 @@ CREATE TABLE participants (
   joined_sequence integer NOT NULL DEFAULT 0,
   last_read_sequence integer NOT NULL DEFAULT 0,
   muted_until timestamptz,
-  joined_at timestamptz NOT NULL,
+  -- False for the user who did not start a direct conversation.
+  is_listed_when_empty boolean NOT NULL DEFAULT true,
+  joined_at timestamptz(3) NOT NULL,
   PRIMARY KEY (conversation_id, user_id)
 );
 CREATE INDEX ON participants (user_id);
@@ -42,11 +50,27 @@ CREATE TABLE messages (
 );
 CREATE INDEX ON messages (media_key) WHERE media_key IS NOT NULL;
 CREATE INDEX ON messages (ref_id, kind) WHERE ref_id IS NOT NULL;
+CREATE INDEX ON messages (reply_to_id) WHERE reply_to_id IS NOT NULL;
+
+-- Locks a conversation until the transaction ends and returns its state. Each statement of a volatile function
+-- takes a new snapshot, so the result includes changes that committed while the caller waited for the lock.
+CREATE FUNCTION lock_conversation(target_id bigint, OUT kind text, OUT last_sequence integer, OUT participant_ids bigint[])
+LANGUAGE plpgsql VOLATILE AS $$
+BEGIN
+  SELECT conversations.kind, conversations.last_sequence INTO kind, last_sequence
+  FROM conversations
+  WHERE id = target_id
+  FOR NO KEY UPDATE;
+
+  participant_ids := ARRAY(SELECT user_id FROM participants WHERE conversation_id = target_id);
+END
+$$;
 
 -- A row counts only until expires_at, so a crashed instance leaves nobody connected or viewing.
 CREATE UNLOGGED TABLE socket_connections (
   id uuid PRIMARY KEY,
-  user_id bigint NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- No foreign key, so that an account's deletion cannot delay or fail a batch of other users' connections.
+  user_id bigint NOT NULL,
   viewing_conversation_id bigint,
   expires_at timestamptz NOT NULL
 );

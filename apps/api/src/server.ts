@@ -7,6 +7,7 @@ import type { Config } from './config';
 import { applyMigrations } from './db/migrations';
 import { createPool } from './db/pool';
 import { startJobWorker } from './jobs/worker';
+import { startRealtimeServer } from './realtime/realtimeServer';
 import type { ServerAdapters } from './types/adapters';
 import type { ServerContext } from './types/context';
 
@@ -32,12 +33,14 @@ export async function startServer(config: Config, adapters: ServerAdapters, logg
   const pool = createPool(config.databaseUrl, logger);
   const context: ServerContext = { ...adapters, config, pool, logger };
   const jobWorker = await startJobWorker(context);
+  const realtimeServer = await startRealtimeServer(context);
 
   const httpServer = createServer(
     { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     buildHttpApp(context),
   );
   httpServer.setTimeout(SOCKET_IDLE_TIMEOUT_MS);
+  httpServer.on('upgrade', realtimeServer.handleUpgrade);
   await once(httpServer.listen(config.port, config.host), 'listening');
 
   return {
@@ -45,7 +48,7 @@ export async function startServer(config: Config, adapters: ServerAdapters, logg
     httpServer,
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
-      await drainHttpServer(httpServer);
+      await Promise.all([drainHttpServer(httpServer), realtimeServer.stop()]);
       await jobWorker.stop();
       await pool.end();
     },

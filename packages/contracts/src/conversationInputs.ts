@@ -36,3 +36,5 @@ export const participantsInputSchema = z.object({ userIds: userIdsSchema });
 export const muteInputSchema = z.object({
   duration: z.enum(['hour', 'day', 'week', 'indefinite'], 'Choose how long to mute.'),
 });
+
+export const conversationQuerySchema = z.object({ query: createLineSchema(LIMITS.nameLength).default('') });

@@ -40,6 +40,8 @@ export type ServerEvent =
   | { type: 'message'; message: Message }
   | { type: 'messageUpdated'; message: Message }
   | { type: 'read'; conversationId: string; userId: string; messageId: string; sequence: number }
+  /** Follows the commit of the socket's own `read`, whether or not the marker advanced. */
+  | { type: 'readAck'; conversationId: string }
   | { type: 'presence'; userId: string; isConnected: boolean; lastActiveAt: string }
   | { type: 'typing'; conversationId: string; userId: string }
   | { type: 'conversationChanged'; conversationId: string }

@@ -29,3 +29,11 @@ export function buildSharedByOwnerCondition(
       AND NOT ${buildBlockCondition(ownerId, viewerId)}
   )`;
 }
+
+/** True for a direct conversation across a block or with a deleted user. `participantIds` is a bigint array. */
+export function buildReadOnlyCondition(conversationKind: string, participantIds: string): string {
+  return `(
+    ${conversationKind} = 'direct'
+    AND (cardinality(${participantIds}) < 2 OR ${buildBlockCondition(`${participantIds}[1]`, `${participantIds}[2]`)})
+  )`;
+}

@@ -48,6 +48,13 @@ export async function openTestSocket(server: { url: string }, user: { token: str
     return findReply() as EventOfType<'ack' | 'error'>;
   }
 
+  /** Resolves once the server has handled the socket's earlier `read`, `typing` and `viewing` frames. */
+  async function waitForPong() {
+    const pongCount = listEvents('pong').length;
+    sendEvent({ type: 'ping' });
+    await waitUntil(() => listEvents('pong').length > pongCount);
+  }
+
   await waitForEvent('ready');
-  return { webSocket, events, closeCode, sendEvent, listEvents, waitForEvent, sendMessage };
+  return { webSocket, events, closeCode, sendEvent, listEvents, waitForEvent, waitForPong, sendMessage };
 }
