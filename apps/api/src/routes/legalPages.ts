@@ -1,6 +1,15 @@
 import { Router } from 'express';
 import type { ServerContext } from '../types/context';
+import { LEGAL_PAGES, renderLegalPage } from '../views/legalPages';
 
-export function createLegalPageRouter(_context: ServerContext): Router {
-  return Router(); // STUB(safety)
+export function createLegalPageRouter({ config }: ServerContext): Router {
+  const router = Router();
+
+  for (const page of LEGAL_PAGES) {
+    router.get(page.path, (_request, response) => {
+      response.send(renderLegalPage(config, page));
+    });
+  }
+
+  return router;
 }
