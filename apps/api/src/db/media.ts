@@ -89,3 +89,13 @@ export async function deleteUnattachedMedia(
   );
   return rows;
 }
+
+export async function deleteUnattachedUploads(client: Queryable, uploaderId: string): Promise<StoredMedia[]> {
+  const { rows } = await client.query<StoredMedia>(
+    `DELETE FROM media
+     WHERE uploader_id = $1 AND ${UNATTACHED_MEDIA_CONDITION}
+     RETURNING ${MEDIA_COLUMNS}`,
+    [uploaderId],
+  );
+  return rows;
+}

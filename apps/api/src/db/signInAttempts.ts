@@ -46,3 +46,7 @@ export async function deleteSignInAttempt(client: Queryable, attemptId: string):
 export async function deleteOldSignInAttempts(client: Queryable, createdBefore: Date): Promise<void> {
   await client.query('DELETE FROM sign_in_attempts WHERE created_at <= $1', [createdBefore]);
 }
+
+export async function deleteEmailSignInAttempts(client: Queryable, email: string): Promise<void> {
+  await client.query('DELETE FROM sign_in_attempts WHERE email = $1', [email]);
+}

@@ -1,6 +1,6 @@
 import type { MediaKind } from '@tiebeam/contracts';
 import { enqueueJob } from '../db/jobs';
-import { deleteUnattachedMedia, findReadableMedia, lockOwnMediaKeys } from '../db/media';
+import { deleteUnattachedMedia, deleteUnattachedUploads, findReadableMedia, lockOwnMediaKeys } from '../db/media';
 import { runTransaction, type Queryable } from '../db/pool';
 import { createNotFoundError, HttpError } from '../lib/errors';
 import { DAY_MS, subtractMilliseconds } from '../lib/time';
@@ -78,4 +78,9 @@ export async function deleteExpiredMedia({ pool, clock }: ServerContext): Promis
       return deletedMedia.length;
     });
   } while (deletedCount === DELETION_BATCH_SIZE);
+}
+
+/** Deletes the user's unattached uploads without waiting for UNATTACHED_RETENTION_MS. */
+export async function deleteUserMedia(client: Queryable, userId: string): Promise<void> {
+  await enqueueObjectDeletion(client, await deleteUnattachedUploads(client, userId));
 }

@@ -6,8 +6,10 @@ import { BasicProfileFields } from '../../components/profile/BasicProfileFields'
 import { TabScreenLayout } from '../../components/TabScreenLayout';
 import { useProfileForm } from '../../hooks/useProfileForm';
 import { useSignOut } from '../../hooks/useSignOut';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 
 export function OnboardingScreen(): ReactElement {
+  const navigation = useStackNavigation();
   const draftForm = useProfileForm(null);
   const signOut = useSignOut();
 
@@ -27,6 +29,11 @@ export function OnboardingScreen(): ReactElement {
           profile. Your sign-in e-mail is never shown.
         </AppText>
         <ActionButton label="Create profile" isBusy={draftForm.isSubmitting} onPress={draftForm.submit} />
+        <ActionButton
+          label="Export or delete my account"
+          variant="text"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </FormBody>
     </TabScreenLayout>
   );
