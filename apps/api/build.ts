@@ -4,7 +4,7 @@ import packageJson from './package.json';
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/index.ts'],
+  entryPoints: ['src/index.ts', 'src/moderate.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

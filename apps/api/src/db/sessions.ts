@@ -39,3 +39,7 @@ export async function deleteSession(client: Queryable, sessionId: string): Promi
 export async function deleteIdleSessions(client: Queryable, lastUsedBefore: Date): Promise<void> {
   await client.query('DELETE FROM sessions WHERE last_used_at <= $1', [lastUsedBefore]);
 }
+
+export async function deleteUserSessions(client: Queryable, userId: string): Promise<void> {
+  await client.query('DELETE FROM sessions WHERE user_id = $1', [userId]);
+}

@@ -1,5 +1,6 @@
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 import { LIMITS, type CodeVerification, type SignInResult } from '@tiebeam/contracts';
+import { isUserSuspended } from '../db/moderation';
 import { runTransaction, type Queryable } from '../db/pool';
 import {
   clearSignInCodes,
@@ -102,7 +103,13 @@ export async function verifySignInCode(
       return null;
     }
     await clearSignInCodes(client, email);
-    return createSession(client, email, now);
+    const signIn = await createSession(client, email, now);
+    // Checked after the code, so only the owner of the address learns of it. Throwing rolls the session back.
+    if (await isUserSuspended(client, signIn.userId)) {
+      const message = `This account is suspended. To appeal, write to ${config.supportEmail}.`;
+      throw new HttpError(403, 'account_suspended', message);
+    }
+    return signIn;
   });
 
   if (!result) throw new HttpError(401, 'invalid_code', 'That code is wrong or has expired.');
