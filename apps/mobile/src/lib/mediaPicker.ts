@@ -1,3 +1,4 @@
+import { LIMITS } from '@tiebeam/contracts';
 import * as ImagePicker from 'expo-image-picker';
 import { explainDeniedPermission } from './dialogs';
 
@@ -16,7 +17,7 @@ async function launchCamera(options: ImagePicker.ImagePickerOptions): Promise<Im
 }
 
 /** Returns no assets when the user cancels or denies the camera. The system's library picker needs no permission. */
-export async function pickMedia(
+async function pickMedia(
   source: MediaSource,
   options: ImagePicker.ImagePickerOptions,
 ): Promise<ImagePicker.ImagePickerAsset[]> {
@@ -31,6 +32,27 @@ export function pickPhotos(source: MediaSource, maxCount: number): Promise<Image
     allowsMultipleSelection: maxCount > 1,
     orderedSelection: true,
     selectionLimit: maxCount,
+  });
+}
+
+/** `maxCount` must be positive, as for `pickPhotos`. */
+export function pickPhotosAndVideos(maxCount: number): Promise<ImagePicker.ImagePickerAsset[]> {
+  return pickMedia('library', {
+    mediaTypes: ['images', 'videos'],
+    allowsMultipleSelection: true,
+    orderedSelection: true,
+    selectionLimit: maxCount,
+    // Without a preset, iOS passes HEVC through, which some Android phones cannot play.
+    videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
+  });
+}
+
+export function recordVideo(): Promise<ImagePicker.ImagePickerAsset[]> {
+  return pickMedia('camera', {
+    mediaTypes: ['videos'],
+    videoMaxDuration: LIMITS.videoSeconds,
+    // At the default quality, an iOS recording reaches the size limit well before the duration limit.
+    videoQuality: ImagePicker.UIImagePickerControllerQualityType.VGA640x480,
   });
 }
 

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useUnreadMessageCount } from '../hooks/useConversations';
 import { useIncomingLinks } from '../hooks/useIncomingLinks';
 import { usePushNotifications } from '../hooks/usePushNotifications';
 import { ChapterListScreen } from '../screens/chapters/ChapterListScreen';
@@ -16,13 +17,14 @@ export function TabNavigator(): ReactElement {
   // These navigate, so they run in the one screen that is mounted for as long as the member is signed in.
   useIncomingLinks();
   usePushNotifications();
+  const unreadMessageCount = useUnreadMessageCount();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <PillTabBar {...props} />}>
       <Tab.Screen name="Feed" component={FeedScreen} />
       <Tab.Screen name="Discover" component={DiscoverScreen} />
       <Tab.Screen name="Chapters" component={ChapterListScreen} />
-      <Tab.Screen name="Chats" component={ChatListScreen} />
+      <Tab.Screen name="Chats" component={ChatListScreen} options={{ tabBarBadge: unreadMessageCount }} />
       <Tab.Screen name="OwnProfile" component={OwnProfileScreen} />
     </Tab.Navigator>
   );

@@ -1,0 +1,66 @@
+import type { Conversation } from '@tiebeam/contracts';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, Pressable } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useChatHeadDrag } from '../../hooks/useChatHeadDrag';
+import { CHAT_HEAD_SIZE } from '../../lib/chat/chatHeadLayout';
+import { getConversationIdentity } from '../../lib/chat/conversations';
+import { useSession } from '../../state/SessionContext';
+import { palette, radius, shadows } from '../../theme';
+import { AppIcon } from '../AppIcon';
+import { CountBadge } from '../CountBadge';
+import { ConversationAvatar } from './ConversationAvatar';
+
+const RING_WIDTH = 2;
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'switchEdge', label: 'Move to the other side' },
+  { name: 'close', label: 'Close chat head' },
+];
+
+type Props = { conversation: Conversation; onPress(): void; onClose(): void };
+
+export function ChatHeadBubble({ conversation, onPress, onClose }: Props): ReactElement {
+  const { panGesture, bubbleStyle, closeTargetStyle, switchEdge } = useChatHeadDrag(onClose);
+  const { unreadCount } = conversation;
+  const label = `Chat head: ${getConversationIdentity(conversation, useSession().userId).displayName}`;
+
+  return (
+    <View style={styles.overlay}>
+      <Animated.View style={[styles.circle, styles.closeTarget, closeTargetStyle]}>
+        <AppIcon name="close" size={28} color="onHeader" />
+      </Animated.View>
+      <GestureDetector gesture={panGesture}>
+        <Animated.View style={[styles.circle, styles.bubble, bubbleStyle]}>
+          <Pressable
+            role="button"
+            aria-label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : label}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) => (nativeEvent.actionName === 'close' ? onClose() : switchEdge())}
+            onPress={onPress}
+          >
+            <ConversationAvatar conversation={conversation} size={CHAT_HEAD_SIZE - 2 * RING_WIDTH} />
+          </Pressable>
+          <CountBadge count={unreadCount} style={styles.badge} />
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none', overflow: 'hidden' },
+  circle: {
+    position: 'absolute',
+    width: CHAT_HEAD_SIZE,
+    height: CHAT_HEAD_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: RING_WIDTH,
+    borderColor: palette.white,
+    borderRadius: radius.pill,
+  },
+  closeTarget: { backgroundColor: palette.scrim, pointerEvents: 'none' },
+  bubble: { backgroundColor: palette.white, boxShadow: shadows.floating },
+  badge: { position: 'absolute', top: -4, right: -4, pointerEvents: 'none' },
+});

@@ -1,0 +1,57 @@
+import { BottomSheetTextInput, useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import type { Conversation } from '@tiebeam/contracts';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useStyles } from '../../hooks/useStyles';
+import { defineStyles, spacing } from '../../theme';
+import { IconButton } from '../IconButton';
+import { ModalSheet } from '../ModalSheet';
+import { ChatThread } from './ChatThread';
+import { ChatTitle } from './ChatTitle';
+import type { MessageInputComponent } from './MessageInput';
+
+type Props = { conversation: Conversation; onClose(): void };
+
+export function ChatSheet({ conversation, onClose }: Props): ReactElement {
+  const styles = useStyles(buildStyles);
+  const navigation = useStackNavigation();
+  const renderScrollComponent = useBottomSheetScrollableCreator();
+
+  // A photo or a shared card opens a screen, which the sheet would cover.
+  useEffect(() => navigation.addListener('state', onClose), [navigation, onClose]);
+
+  function openFullChat(): void {
+    onClose();
+    navigation.navigate('Chat', { conversationId: conversation.id });
+  }
+
+  return (
+    <ModalSheet height="70%" onClose={onClose}>
+      <View style={styles.header}>
+        <View style={styles.title}>
+          <ChatTitle conversation={conversation} variant="sheet" />
+        </View>
+        <IconButton icon="expand-outline" label="Open full chat" color="link" onPress={openFullChat} />
+        <IconButton icon="chevron-down" label="Minimise chat" color="link" onPress={onClose} />
+      </View>
+      <ChatThread
+        conversation={conversation}
+        isVisible
+        InputComponent={BottomSheetTextInput as MessageInputComponent}
+        renderScrollComponent={renderScrollComponent}
+      />
+    </ModalSheet>
+  );
+}
+
+const buildStyles = defineStyles(({ colors }) => ({
+  header: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.sm,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  title: { flex: 1, marginLeft: spacing.sm },
+}));

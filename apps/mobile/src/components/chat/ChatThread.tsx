@@ -1,0 +1,75 @@
+import type { FlashListProps } from '@shopify/flash-list';
+import type { Conversation } from '@tiebeam/contracts';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOutboxEntries } from '../../hooks/useChatState';
+import { useMessages } from '../../hooks/useMessages';
+import { useReadReceipts } from '../../hooks/useReadReceipts';
+import { listMessages } from '../../lib/chat/messageCache';
+import { buildThreadRows, type ThreadRow } from '../../lib/chat/threadRows';
+import { useSession } from '../../state/SessionContext';
+import { spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { EmptyListView } from '../EmptyListView';
+import { QueryStatusView } from '../QueryStatusView';
+import { MessageInput, type MessageInputComponent } from './MessageInput';
+import { MessageList } from './MessageList';
+
+type Props = {
+  conversation: Conversation;
+  /** False while another screen or the chat sheet covers the thread. */
+  isVisible: boolean;
+  /** A sheet passes its own text input and scroll view. */
+  InputComponent?: MessageInputComponent;
+  renderScrollComponent?: FlashListProps<ThreadRow>['renderScrollComponent'];
+};
+
+/** The messages and the input, for both the Chat screen and the chat sheet. */
+export function ChatThread({ conversation, isVisible, InputComponent, renderScrollComponent }: Props): ReactElement {
+  const { userId } = useSession();
+  const messagesQuery = useMessages(conversation.id);
+  const entries = useOutboxEntries();
+  const messages = useMemo(() => listMessages(messagesQuery.data), [messagesQuery.data]);
+  const rows = useMemo(
+    () => buildThreadRows(conversation, messages, entries, userId),
+    [conversation, messages, entries, userId],
+  );
+  useReadReceipts(conversation, messages, isVisible);
+
+  return (
+    <>
+      {rows.length > 0 ? (
+        <MessageList
+          rows={rows}
+          query={messagesQuery}
+          canReply={!conversation.isReadOnly}
+          renderScrollComponent={renderScrollComponent}
+        />
+      ) : (
+        <View style={styles.placeholder}>
+          {messagesQuery.data ? (
+            <EmptyListView
+              icon="chatbubble-outline"
+              title="No messages yet"
+              message="Write a message, or send a photo or a drawing."
+            />
+          ) : (
+            <QueryStatusView query={messagesQuery} />
+          )}
+        </View>
+      )}
+      {conversation.isReadOnly ? (
+        <AppText size="small" color="secondaryText" isCentered style={styles.readOnlyNotice}>
+          You can no longer send messages in this chat.
+        </AppText>
+      ) : (
+        <MessageInput conversationId={conversation.id} InputComponent={InputComponent} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+  readOnlyNotice: { padding: spacing.lg },
+});

@@ -1,0 +1,65 @@
+import { formatCount, type Conversation } from '@tiebeam/contracts';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsPeerActive, useMutedUntil, useTypingStatus } from '../../hooks/useChatState';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { findPeer, getConversationIdentity } from '../../lib/chat/conversations';
+import { useSession } from '../../state/SessionContext';
+import { spacing, TOUCH_TARGET_SIZE } from '../../theme';
+import { AppIcon } from '../AppIcon';
+import { AppText } from '../AppText';
+import { PressableArea } from '../PressableArea';
+import { ConversationAvatar } from './ConversationAvatar';
+
+const TEXT_COLORS = {
+  header: { nameColor: 'onHeader', statusColor: 'onHeaderSecondary' },
+  sheet: { nameColor: 'text', statusColor: 'secondaryText' },
+} as const;
+
+function useChatStatus(conversation: Conversation): string | undefined {
+  const typingStatus = useTypingStatus(conversation);
+  const isPeerActive = useIsPeerActive(conversation);
+
+  if (typingStatus) return typingStatus;
+  if (conversation.kind === 'direct') return isPeerActive ? 'Active now' : undefined;
+  return conversation.participants && formatCount(conversation.participants.length, 'member');
+}
+
+type Props = { conversation: Conversation; variant: keyof typeof TEXT_COLORS };
+
+/** The avatar, name and status above a chat. It opens Group info or the other user's profile. */
+export function ChatTitle({ conversation, variant }: Props): ReactElement {
+  const navigation = useStackNavigation();
+  const { userId } = useSession();
+  const status = useChatStatus(conversation);
+  const isMuted = useMutedUntil(conversation) !== null;
+  const { nameColor, statusColor } = TEXT_COLORS[variant];
+
+  function openDetails(): void {
+    const peer = findPeer(conversation, userId);
+    if (peer) navigation.navigate('Profile', { userId: peer.userId });
+    else navigation.navigate('GroupInfo', { conversationId: conversation.id });
+  }
+
+  return (
+    <PressableArea disabled={conversation.isReadOnly} onPress={openDetails} style={styles.title}>
+      <ConversationAvatar conversation={conversation} size={38} />
+      <View style={styles.text}>
+        <AppText weight="semibold" color={nameColor} numberOfLines={1}>
+          {getConversationIdentity(conversation, userId).displayName}
+        </AppText>
+        {status ? (
+          <AppText size="caption" color={statusColor} numberOfLines={1}>
+            {status}
+          </AppText>
+        ) : null}
+      </View>
+      {isMuted && <AppIcon name="notifications-off-outline" size={16} color={statusColor} />}
+    </PressableArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: TOUCH_TARGET_SIZE },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,100 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Message } from '@tiebeam/contracts';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ActivityIndicator, View, type NativeScrollEvent } from 'react-native';
+import type { PagedQuery } from '../../hooks/usePagedQuery';
+import { useStyles } from '../../hooks/useStyles';
+import type { ThreadRow } from '../../lib/chat/threadRows';
+import { defineStyles, radius, shadows, spacing, TOUCH_TARGET_SIZE } from '../../theme';
+import { ActionButton } from '../ActionButton';
+import { IconButton } from '../IconButton';
+import { MessageRow } from './MessageRow';
+
+// As a fraction of the list's height.
+const BOTTOM_THRESHOLD = 0.2;
+const SCROLL_POSITION_OPTIONS = { startRenderingFromBottom: true, autoscrollToBottomThreshold: BOTTOM_THRESHOLD };
+
+type Props = Pick<FlashListProps<ThreadRow>, 'renderScrollComponent'> & {
+  rows: ThreadRow[];
+  query: PagedQuery<Message>;
+  canReply: boolean;
+};
+
+function isNearBottom({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
+  return contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + BOTTOM_THRESHOLD);
+}
+
+export function MessageList({ rows, query, canReply, renderScrollComponent }: Props): ReactElement {
+  const styles = useStyles(buildStyles);
+  const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const [isAtBottom, setIsAtBottom] = useState(true);
+  const lastRow = rows.at(-1);
+  const lastQueuedKey = lastRow && 'entry' in lastRow ? lastRow.key : null;
+
+  // The user's own new message scrolls into view from any position.
+  useEffect(() => {
+    if (lastQueuedKey) listRef.current?.scrollToEnd();
+  }, [lastQueuedKey]);
+
+  async function loadOlderPage(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // By default, fetchNextPage cancels a catch-up that is in flight.
+    if (query.isFetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  const olderPageControl = (
+    <View style={styles.olderPageControl}>
+      {query.isFetchingNextPage ? (
+        <ActivityIndicator aria-label="Loading earlier messages" />
+      ) : (
+        <ActionButton label="Show earlier messages" variant="text" onPress={() => void loadOlderPage()} />
+      )}
+    </View>
+  );
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => ('entry' in row ? row.entry.kind : row.message.kind)}
+        renderItem={({ item: { key, ...rowProps } }) => <MessageRow {...rowProps} canReply={canReply} />}
+        renderScrollComponent={renderScrollComponent}
+        maintainVisibleContentPosition={SCROLL_POSITION_OPTIONS}
+        onStartReached={() => void loadOlderPage()}
+        onStartReachedThreshold={0.5}
+        onScroll={({ nativeEvent }) => setIsAtBottom(isNearBottom(nativeEvent))}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListHeaderComponent={query.hasNextPage ? olderPageControl : null}
+        contentContainerStyle={styles.content}
+      />
+      {!isAtBottom && (
+        <View style={styles.latestButton}>
+          <IconButton
+            icon="chevron-down"
+            label="Go to the latest message"
+            color="link"
+            onPress={() => listRef.current?.scrollToEnd()}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const buildStyles = defineStyles(({ colors }) => ({
+  container: { flex: 1 },
+  content: { paddingBottom: spacing.sm },
+  olderPageControl: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  latestButton: {
+    position: 'absolute',
+    bottom: spacing.md,
+    alignSelf: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+}));

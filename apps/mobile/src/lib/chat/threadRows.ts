@@ -1,0 +1,50 @@
+import type { Conversation, Message } from '@tiebeam/contracts';
+import type { OutboxEntry } from '../../types/outbox';
+import { findParticipant, isReadByAll } from './conversations';
+
+type StoredMessageContent = { message: Message; isRead: boolean; showsSenderName: boolean };
+
+export type RowContent = (StoredMessageContent | { entry: OutboxEntry }) & { time: string; startsDay: boolean };
+
+/** `key` stays the same when an outbox entry becomes a message. */
+export type ThreadRow = RowContent & { key: string };
+
+function isDifferentDay(previousTime: string | undefined, time: string): boolean {
+  return !previousTime || new Date(previousTime).toDateString() !== new Date(time).toDateString();
+}
+
+/** Returns the rows of a chat, oldest first: the server's `messages`, given newest first, then the unsent `entries`. */
+export function buildThreadRows(
+  conversation: Conversation,
+  messages: Message[],
+  entries: OutboxEntry[],
+  ownUserId: string,
+): ThreadRow[] {
+  // The cache can still hold messages from an earlier membership of the group.
+  const joinedSequence = findParticipant(conversation, ownUserId)?.joinedSequence ?? 0;
+  const visibleMessages = messages.filter((message) => message.sequence > joinedSequence).reverse();
+
+  const rows = visibleMessages.map((message, index): ThreadRow => {
+    const previousMessage: Message | undefined = visibleMessages[index - 1];
+    const isOwn = message.senderId === ownUserId;
+    const startsDay = isDifferentDay(previousMessage?.createdAt, message.createdAt);
+    const hasNewSender = startsDay || previousMessage?.senderId !== message.senderId;
+    return {
+      key: isOwn ? `own:${message.clientId}` : message.id,
+      time: message.createdAt,
+      startsDay,
+      message,
+      isRead: isOwn && isReadByAll(conversation, message),
+      showsSenderName: conversation.kind === 'group' && !isOwn && hasNewSender,
+    };
+  });
+
+  // After a lost `ack`, the history can hold a message that the outbox holds too.
+  const messageKeys = new Set(rows.map((row) => row.key));
+  for (const entry of entries) {
+    const key = `own:${entry.clientId}`;
+    if (entry.conversationId !== conversation.id || messageKeys.has(key)) continue;
+    rows.push({ key, time: entry.queuedAt, startsDay: isDifferentDay(rows.at(-1)?.time, entry.queuedAt), entry });
+  }
+  return rows;
+}
