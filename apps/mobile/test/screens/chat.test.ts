@@ -1,0 +1,164 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
+import { ChatBubble } from '../../src/components/chat/ChatBubble';
+import { launchSignedIn, restartApp } from '../support/app';
+import {
+  createDirectChat,
+  fetchStoredConversation,
+  openDirectChat,
+  selectChatOption,
+  selectMessageOption,
+  typeAndSend,
+  waitForStoredMessages,
+} from '../support/chat';
+import { setAppState, setOnline } from '../support/device';
+import { enterText, openTab, pressAlertButton, pressButton } from '../support/interactions';
+
+// Records each render of a bubble, and changes nothing else.
+jest.mock('../../src/components/chat/ChatBubble', () => {
+  const actualModule = jest.requireActual('../../src/components/chat/ChatBubble');
+  return { ...actualModule, ChatBubble: jest.fn(actualModule.ChatBubble) };
+});
+
+function listRenderedBodies() {
+  return jest.mocked(ChatBubble).mock.calls.map(([props]) => props.body);
+}
+
+describe('conversation list', () => {
+  it('counts a new message in the tab badge', async () => {
+    const { user, peerClient } = await createDirectChat();
+    await launchSignedIn(user, 'Chats');
+    await screen.findByLabelText('Tomas Lindqvist, 1 unread, active now');
+
+    await peerClient.sendText('Second message');
+
+    expect(await screen.findByRole('tab', { name: 'Chats, 2 unread' })).toBeOnTheScreen();
+  });
+
+  it('marks a muted conversation', async () => {
+    await openDirectChat();
+
+    await selectChatOption('Mute');
+    await pressButton('For 1 hour');
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText(/^Tomas Lindqvist, muted/)).toBeOnTheScreen();
+  });
+});
+
+describe('chat', () => {
+  it('shows that the other user is typing', async () => {
+    const { peerClient } = await openDirectChat();
+
+    peerClient.sendEvent({ type: 'typing' });
+
+    expect(await screen.findByText('Typing…')).toBeOnTheScreen();
+  });
+
+  it('sends no read receipt from an open chat outside the foreground', async () => {
+    const { user, peerClient, conversationId } = await openDirectChat();
+    await waitFor(async () => expect((await fetchStoredConversation(user, conversationId)).unreadCount).toBe(0));
+
+    setAppState('inactive');
+    await peerClient.sendText('Delivered while inactive');
+    await screen.findByText('Delivered while inactive');
+    // The badge is refetched at the interval at which receipts are sent.
+    await screen.findByLabelText('Chats, 1 unread', { includeHiddenElements: true });
+    setAppState('background');
+    await peerClient.sendText('Sent while in the background');
+
+    expect(await fetchStoredConversation(user, conversationId)).toMatchObject({ unreadCount: 2 });
+  });
+
+  it('closes the socket in the background', async () => {
+    const { user, peer, conversationId } = await openDirectChat();
+
+    setAppState('background');
+
+    await waitFor(async () => {
+      const { participants } = await fetchStoredConversation(peer, conversationId);
+      expect(participants).toContainEqual(expect.objectContaining({ userId: user.id, isConnected: false }));
+    });
+  });
+
+  it('restores a draft after a restart', async () => {
+    await openDirectChat();
+    await enterText('Message text', 'Beam depth is');
+
+    await restartApp();
+    await openTab('Chats');
+    await pressButton(/^Tomas Lindqvist/);
+
+    expect(await screen.findByLabelText('Message text')).toHaveDisplayValue('Beam depth is');
+  });
+
+  it('explains a message above the length limit', async () => {
+    await openDirectChat();
+
+    await enterText('Message text', 'a'.repeat(5001));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Use 5,000 characters or fewer/);
+  });
+
+  it('sends a reply that quotes the original', async () => {
+    const { peer, conversationId } = await openDirectChat();
+
+    await selectMessageOption('Hello', 'Reply');
+    await typeAndSend('Morning');
+
+    expect(await waitForStoredMessages(peer, conversationId, 2)).toMatchObject([{}, { replyTo: { body: 'Hello' } }]);
+  });
+
+  it('copies a message', async () => {
+    await openDirectChat();
+
+    await selectMessageOption('Hello', 'Copy');
+
+    expect(Clipboard.setStringAsync).toHaveBeenCalledWith('Hello');
+  });
+
+  it("deletes the user's own message", async () => {
+    await openDirectChat();
+    await typeAndSend('Wrong chat');
+    await screen.findByLabelText(/^Sent,/);
+
+    await selectMessageOption('Wrong chat', 'Delete message');
+    await pressAlertButton('Delete');
+
+    expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
+  });
+
+  it('shows the reason for a refused message, with Retry', async () => {
+    const { user, peer } = await openDirectChat();
+    setOnline(false);
+    await typeAndSend('Still there?');
+    await peer.api.put(`/blocks/${user.id}`);
+
+    setOnline(true);
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(screen.getByRole('alert')).toHaveTextContent(/message/);
+  });
+});
+
+describe('rendering', () => {
+  it('renders no message on a keystroke', async () => {
+    await openDirectChat();
+    jest.mocked(ChatBubble).mockClear();
+
+    await enterText('Message text', 'B');
+    await screen.findByDisplayValue('B');
+
+    expect(listRenderedBodies()).toEqual([]);
+  });
+
+  it('renders only the new row when a message arrives', async () => {
+    const { peerClient } = await openDirectChat();
+    jest.mocked(ChatBubble).mockClear();
+
+    await peerClient.sendText('New message');
+    await screen.findByText('New message');
+
+    expect(listRenderedBodies()).toEqual(['New message']);
+  });
+});
