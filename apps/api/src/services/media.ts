@@ -84,3 +84,12 @@ export async function deleteExpiredMedia({ pool, clock }: ServerContext): Promis
 export async function deleteUserMedia(client: Queryable, userId: string): Promise<void> {
   await enqueueObjectDeletion(client, await deleteUnattachedUploads(client, userId));
 }
+
+/** Throws 404 and removes the objects of `media` when its uploader's account was deleted while they were stored. */
+export async function confirmUpload(client: Queryable, uploaderId: string, media: StoredMedia): Promise<void> {
+  const ownKeys = await lockOwnMediaKeys(client, uploaderId, [media.key], media.kind);
+  if (ownKeys.length > 0) return;
+
+  await enqueueObjectDeletion(client, [media]);
+  throw createNotFoundError();
+}
