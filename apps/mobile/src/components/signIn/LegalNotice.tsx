@@ -1,38 +1,49 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOpenLegalPage } from '../../hooks/useOpenLegalPage';
-import { spacing, TOUCH_TARGET_SIZE } from '../../theme';
+import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { PressableArea } from '../PressableArea';
 
-const LINKS = [
-  { label: 'Terms', path: '/terms' },
-  { label: 'Privacy policy', path: '/privacy' },
-] as const;
+// Extends one line of caption text to TOUCH_TARGET_SIZE. A link nested in a Text cannot have a hitSlop.
+const LINK_HIT_SLOP = { top: spacing.lg, bottom: spacing.lg, left: spacing.md, right: spacing.md };
 
-/** The links are under the sentence, because a link inside a line of text is too small a touch target. */
+type LinkProps = { label: string; onPress(): void };
+
+function LegalLink({ label, onPress }: LinkProps): ReactElement {
+  return (
+    <PressableArea role="link" hitSlop={LINK_HIT_SLOP} onPress={onPress}>
+      <AppText size="caption" color="onHeader" style={styles.link}>
+        {label}
+      </AppText>
+    </PressableArea>
+  );
+}
+
 export function LegalNotice(): ReactElement {
   const openLegalPage = useOpenLegalPage();
   return (
-    <View>
+    <View style={styles.sentence}>
       <AppText size="caption" color="onHeaderSecondary" isCentered>
         By continuing you accept the
       </AppText>
-      <View style={styles.links}>
-        {LINKS.map(({ label, path }) => (
-          <PressableArea key={path} role="link" onPress={() => openLegalPage(path)} style={styles.link}>
-            <AppText size="small" weight="medium" color="onHeader" style={styles.linkText}>
-              {label}
-            </AppText>
-          </PressableArea>
-        ))}
-      </View>
+      <LegalLink label="Terms" onPress={() => openLegalPage('/terms')} />
+      <AppText size="caption" color="onHeaderSecondary">
+        and
+      </AppText>
+      <LegalLink label="Privacy policy" onPress={() => openLegalPage('/privacy')} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  link: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
-  linkText: { textDecorationLine: 'underline' },
+  // A hitSlop does not extend beyond the parent, so the padding makes room for it.
+  sentence: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+    paddingVertical: spacing.lg,
+  },
+  link: { textDecorationLine: 'underline' },
 });
