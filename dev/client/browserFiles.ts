@@ -32,6 +32,7 @@ export async function loadBrowserFileStorage(): Promise<FileStorage> {
       return storedName;
     },
     moveFile: async (sourceUri, storedName) => storeBlob(storedName, await readBlob(sourceUri)),
+    openFile: (storedName) => navigator.share({ url: objectUrlsByName.get(storedName) }),
     getFileUri: (storedName) => objectUrlsByName.get(storedName) ?? '',
     getFileSize: async (uri) => (await readBlob(uri)).size,
     hasFile: (storedName) => objectUrlsByName.has(storedName),
@@ -58,12 +59,14 @@ export const browserFileTransfer: FileTransfer = {
   },
 
   async downloadFile(storedName, { url, headers, signal, onProgress }) {
-    const { data } = await axios.get<Blob>(url, {
+    const { status, data } = await axios.get<Blob>(url, {
+      validateStatus: null,
       headers,
       signal,
       responseType: 'blob',
       onDownloadProgress: ({ progress = 0 }) => onProgress(progress),
     });
-    await storeBlob(storedName, data);
+    if (status === 200) await storeBlob(storedName, data);
+    return { status };
   },
 };

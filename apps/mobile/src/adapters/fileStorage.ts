@@ -1,6 +1,22 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { generateUuid } from '../lib/uuid';
 import type { FileStorage } from '../types/adapters';
+
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
+
+async function openFile(storedName: string): Promise<void> {
+  const file = new File(Paths.document, storedName);
+  if (Platform.OS !== 'android') return shareAsync(file.uri);
+
+  // Android's share sheet omits most viewers and calendars. The intent rejects when no app can show the file.
+  await startActivityAsync('android.intent.action.VIEW', {
+    data: file.contentUri,
+    flags: FLAG_GRANT_READ_URI_PERMISSION,
+  }).catch(() => shareAsync(file.uri));
+}
 
 async function moveFile(sourceUri: string, storedName: string): Promise<void> {
   const destinationFile = new File(Paths.document, storedName);
@@ -16,6 +32,7 @@ export const fileStorage: FileStorage = {
   },
 
   moveFile,
+  openFile,
 
   getFileUri: (storedName) => new File(Paths.document, storedName).uri,
 

@@ -24,11 +24,19 @@ export const fileTransfer: FileTransfer = {
   async downloadFile(storedName, { url, headers, onProgress, signal }) {
     // Android leaves a partial file after a failure, so the download goes to the cache first.
     const temporaryFile = new File(Paths.cache, generateUuid());
-    await File.downloadFileAsync(url, temporaryFile, {
-      headers,
-      signal,
-      onProgress: ({ bytesWritten, totalBytes }) => onProgress(computeFraction(bytesWritten, totalBytes)),
-    });
+    try {
+      await File.downloadFileAsync(url, temporaryFile, {
+        headers,
+        signal,
+        onProgress: ({ bytesWritten, totalBytes }) => onProgress(computeFraction(bytesWritten, totalBytes)),
+      });
+    } catch (error) {
+      // Both platforms report a status outside 2xx only in the error's message.
+      const status = String(error).match(/response has status:? (\d+)/)?.[1];
+      if (!status) throw error;
+      return { status: Number(status) };
+    }
     await fileStorage.moveFile(temporaryFile.uri, storedName);
+    return { status: 200 };
   },
 };

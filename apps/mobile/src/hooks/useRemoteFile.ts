@@ -14,9 +14,13 @@ type Options = {
   isMutable?: boolean;
 };
 
+type FileAction = 'open' | 'share';
+
 type RemoteFile = {
-  /** Downloads the file unless it is on the phone, then shows the system's sheet to open or share it. */
+  /** Downloads the file unless it is on the phone, then opens it. */
   openFile(): void;
+  /** Downloads the file unless it is on the phone, then shows the share sheet. */
+  shareFile(): void;
   /** The downloaded fraction, or null while the file is not being opened. */
   progress: number | null;
   isAvailableOffline: boolean;
@@ -24,26 +28,33 @@ type RemoteFile = {
 
 export function useRemoteFile({ path, fileName, isMutable = false }: Options): RemoteFile {
   const { fileStorage } = useAdapters();
-  const { userId, transfers } = useSession();
+  const { userId, transfers, closeSignal } = useSession();
   const { showError } = useOverlay();
   const [progress, setProgress] = useState(0);
   const storedName = buildDownloadName(userId, path, fileName);
   const isAvailableOffline = !isMutable && fileStorage.hasFile(storedName);
 
   const opening = useMutation({
-    async mutationFn(openedPath: string) {
+    async mutationFn(request: { path: string; action: FileAction }) {
       setProgress(isAvailableOffline ? 1 : 0);
-      if (!isAvailableOffline) await transfers.downloadFile(openedPath, storedName, { onProgress: setProgress });
-      await Sharing.shareAsync(fileStorage.getFileUri(storedName));
+      if (!isAvailableOffline)
+        await transfers.downloadFile(request.path, storedName, { onProgress: setProgress, signal: closeSignal });
+      if (request.action === 'open') await fileStorage.openFile(storedName);
+      else await Sharing.shareAsync(fileStorage.getFileUri(storedName));
     },
     onError: showError,
   });
   // A recycled list row can show another file while the download continues.
-  const isOpening = opening.isPending && opening.variables === path;
+  const isOpening = opening.isPending && opening.variables.path === path;
 
-  function openFile(): void {
-    if (!isOpening) opening.mutate(path);
+  function startAction(action: FileAction): void {
+    if (!isOpening) opening.mutate({ path, action });
   }
 
-  return { openFile, progress: isOpening ? progress : null, isAvailableOffline };
+  return {
+    openFile: () => startAction('open'),
+    shareFile: () => startAction('share'),
+    progress: isOpening ? progress : null,
+    isAvailableOffline,
+  };
 }

@@ -16,6 +16,8 @@ export type FileStorage = {
   importFile(userId: string, sourceUri: string): Promise<string>;
   /** Moves a file to `storedName`, replacing any file of that name. */
   moveFile(sourceUri: string, storedName: string): Promise<void>;
+  /** Shows the file in another app, or the share sheet from which the user picks one. */
+  openFile(storedName: string): Promise<void>;
   getFileUri(storedName: string): string;
   getFileSize(uri: string): Promise<number>;
   hasFile(storedName: string): boolean;
@@ -34,8 +36,8 @@ type TransferRequest = {
 export type FileTransfer = {
   /** Sends the file as the multipart field "file". Resolves for every HTTP status. */
   uploadFile(uri: string, request: TransferRequest): Promise<{ status: number; body: string }>;
-  /** Rejects for a status outside 2xx. The file exists only once it is complete. */
-  downloadFile(storedName: string, request: TransferRequest): Promise<void>;
+  /** Resolves for every HTTP status. The file exists only once it is complete. */
+  downloadFile(storedName: string, request: TransferRequest): Promise<{ status: number }>;
 };
 
 export type PhotoLibrary = { saveImage(uri: string): Promise<'saved' | 'permissionDenied'> };

@@ -1,6 +1,9 @@
 import { File, UploadType } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import * as MediaLibrary from 'expo-media-library';
 import * as SecureStore from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { fileStorage } from '../../src/adapters/fileStorage';
 import { fileTransfer } from '../../src/adapters/fileTransfer';
 import { photoLibrary } from '../../src/adapters/photoLibrary';
@@ -13,6 +16,7 @@ import type { AppAdapters } from '../../src/types/adapters';
 
 const mockSizesByUri = new Map<string, number>();
 
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
 jest.mock('expo-media-library', () => ({ requestPermissionsAsync: jest.fn(), Asset: { create: jest.fn() } }));
 jest.mock('expo-secure-store', () => ({ setItemAsync: jest.fn(), AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1 }));
 jest.mock('expo-file-system', () => {
@@ -124,6 +128,28 @@ describe('stored files', () => {
     await Promise.allSettled([transfers.downloadFile('/media/key', '7/plan.pdf')]);
 
     expect(fileStorage.hasFile('7/plan.pdf')).toBe(false);
+  });
+
+  it('reports a deleted file as no longer available', async () => {
+    jest
+      .mocked(File.downloadFileAsync)
+      .mockRejectedValue(new Error('Unable to download a file: response has status: 404'));
+
+    await expect(transfers.downloadFile('/media/key', '7/plan.pdf')).rejects.toThrow('This is no longer available.');
+  });
+
+  it('opens a file with a view intent on Android only', async () => {
+    await fileStorage.openFile('7/plan.pdf');
+
+    expect(startActivityAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+  });
+
+  it('shows the share sheet when no viewer opens the file', async () => {
+    jest.mocked(startActivityAsync).mockRejectedValueOnce(new Error('No Activity found to handle Intent'));
+
+    await fileStorage.openFile('7/model.ifc');
+
+    expect(shareAsync).toHaveBeenCalledWith('file:///documents/7/model.ifc');
   });
 
   it("keeps a download named with path separators inside the user's directory", () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { shareAsync } from 'expo-sharing';
 import type { FileStorage, FileTransfer } from '../../src/types/adapters';
 import { device } from './device';
 import { nodeAxios } from './nodeAxios';
@@ -40,6 +41,7 @@ export const fakeFileStorage: FileStorage = {
     contentsByUri.set(DOCUMENT_DIRECTORY + storedName, readFile(sourceUri));
     contentsByUri.delete(sourceUri);
   },
+  openFile: (storedName) => shareAsync(DOCUMENT_DIRECTORY + storedName),
   getFileUri: (storedName) => DOCUMENT_DIRECTORY + storedName,
   getFileSize: async (uri) => readFile(uri).length,
   hasFile: (storedName) => contentsByUri.has(DOCUMENT_DIRECTORY + storedName),
@@ -62,7 +64,14 @@ export const fakeFileTransfer: FileTransfer = {
 
   downloadFile: jest.fn(async (storedName, { url, headers, signal }) => {
     requireNetwork();
-    const { data } = await nodeAxios(url, { headers, signal, responseType: 'arraybuffer', proxy: false });
-    contentsByUri.set(DOCUMENT_DIRECTORY + storedName, data);
+    const { status, data } = await nodeAxios(url, {
+      validateStatus: null,
+      headers,
+      signal,
+      responseType: 'arraybuffer',
+      proxy: false,
+    });
+    if (status === 200) contentsByUri.set(DOCUMENT_DIRECTORY + storedName, data);
+    return { status };
   }),
 };

@@ -72,10 +72,13 @@ export function createTransferClient(
       return JSON.parse(body) as Media;
     },
 
-    downloadFile(path, storedName, options = {}) {
-      return runTransfer(options, (controls) =>
+    async downloadFile(path, storedName, options = {}) {
+      const { status } = await runTransfer(options, (controls) =>
         fileTransfer.downloadFile(storedName, { url: serverUrl + path, headers, ...controls }),
       );
+      if (status === 401) onUnauthorized();
+      if (status === 403 || status === 404) throw new RequestError(status, 'not_found', 'This is no longer available.');
+      if (status !== 200) throw createResponseError(status, null);
     },
   };
 }
