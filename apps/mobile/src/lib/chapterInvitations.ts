@@ -5,9 +5,16 @@ import { getErrorMessage, isTransientError } from './errors';
 
 export type InvitationFailure = { typedHandle: string; message: string };
 
-/** Splits a list separated by spaces, commas, semicolons or line breaks, and drops repeats. */
+/** Keeps a name such as "Ana Silva" whole, because the handles "ana" and "silva" may belong to unrelated users. */
+function splitEntry(entry: string): string[] {
+  const tokens = entry.match(/\S+/g) ?? [];
+  return tokens.every((token) => /[@_]/.test(token)) ? tokens : [tokens.join(' ')];
+}
+
+/** Splits a typed or pasted list of handles, and drops repeats. */
 export function splitHandleList(text: string): string[] {
-  return [...new Set(normalizePastedText(text).match(/[^\s,;]+/g))];
+  const entries = normalizePastedText(text).split(/[,;\t\r\n]/);
+  return [...new Set(entries.flatMap(splitEntry))];
 }
 
 /** Returns the refused handles. Rejects on a transient error, after which the same list can be sent again. */

@@ -38,7 +38,12 @@ export function ChapterHeading({ chapter }: Props): ReactElement {
               {chapter.description}
             </AppText>
           ) : null}
-          <AppText size="small" color="onHeaderSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText
+            size="small"
+            color="onHeaderSecondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.memberCount}
+          >
             {chapter.description ? `· ${memberCountText}` : memberCountText}
           </AppText>
         </View>
@@ -64,4 +69,5 @@ const styles = StyleSheet.create({
   container: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   details: { flexDirection: 'row', gap: spacing.xs },
   description: { flexShrink: 1 },
+  memberCount: { flexShrink: 0 },
 });

@@ -16,6 +16,11 @@ export function FileList({ chapter }: Props): ReactElement {
   const pickFile = usePickChapterFile();
   const isAdmin = chapter.role === 'admin';
 
+  function openPicker(): void {
+    // The system rejects a second picker, which a double tap would request.
+    if (!pickFile.isPending) pickFile.mutate({ chapterId: chapter.id });
+  }
+
   return (
     <>
       <UploadList chapterId={chapter.id} />
@@ -36,9 +41,7 @@ export function FileList({ chapter }: Props): ReactElement {
         }
         contentContainerStyle={styles.listContent}
       />
-      {isAdmin && (
-        <FloatingButton icon="add" label="Upload file" onPress={() => pickFile.mutate({ chapterId: chapter.id })} />
-      )}
+      {isAdmin && <FloatingButton icon="add" label="Upload file" onPress={openPicker} />}
     </>
   );
 }

@@ -62,7 +62,7 @@ export function HandleListForm({ chapterId }: Props): ReactElement {
         {(field) => (
           <FormInput
             label="Usernames"
-            hint="Separate them with spaces, commas or new lines. A column from a spreadsheet works too."
+            hint="Separate them with commas or new lines. A column from a spreadsheet works too."
             {...bindInput(field)}
             autoCapitalize="none"
             autoCorrect={false}

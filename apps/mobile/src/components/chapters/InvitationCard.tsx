@@ -31,21 +31,34 @@ export function InvitationCard({ invitation, onPress, onDeclined }: Props): Reac
   }
 
   const summary = (
-    <View style={cardStyles.row}>
-      <ChapterBadge name={name} />
-      <View style={cardStyles.fill}>
-        <AppText weight="semibold">{name}</AppText>
-        <AppText size="small" color="secondaryText" numberOfLines={onPress ? 3 : undefined}>
-          {description || 'You are invited to join.'}
-        </AppText>
+    <>
+      <View style={cardStyles.row}>
+        <ChapterBadge name={name} />
+        <View style={cardStyles.fill}>
+          <AppText weight="semibold">{name}</AppText>
+          <AppText size="small" color="secondaryText">
+            Invites you to join
+          </AppText>
+        </View>
       </View>
-    </View>
+      {description ? (
+        <AppText size="small" numberOfLines={onPress ? 3 : undefined}>
+          {description}
+        </AppText>
+      ) : null}
+    </>
   );
 
   return (
     <Panel style={cardStyles.card}>
       <View style={cardStyles.content}>
-        {onPress ? <PressableArea onPress={onPress}>{summary}</PressableArea> : summary}
+        {onPress ? (
+          <PressableArea onPress={onPress} style={cardStyles.column}>
+            {summary}
+          </PressableArea>
+        ) : (
+          summary
+        )}
         <View style={cardStyles.row}>
           <ActionButton
             label="Decline"

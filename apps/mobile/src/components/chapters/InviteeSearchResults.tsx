@@ -5,12 +5,13 @@ import { usePeoplePicker } from '../../hooks/usePeopleSearch';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { formatPersonDetails } from '../../lib/formatting';
 import { ActionButton } from '../ActionButton';
+import { AppText } from '../AppText';
 import { Divider } from '../Divider';
 import { EmptyListView } from '../EmptyListView';
 import { PagedList } from '../PagedList';
 import { PersonItem } from '../PersonItem';
 
-const STATUS_LABELS = { sending: 'Invite', invited: 'Invited', active: 'Member' };
+const STATUS_LABELS = { invited: 'Invited', active: 'Member' };
 
 type Props = { chapterId: string; query: string };
 
@@ -21,20 +22,23 @@ export function InviteeSearchResults({ chapterId, query }: Props): ReactElement 
 
   function renderPerson(person: Person): ReactElement {
     const status = getInvitationStatus(person.handle);
-    const label = status ? STATUS_LABELS[status] : 'Invite';
     return (
       <PersonItem
         user={person}
         details={[`@${person.handle}`, person.profession ? formatPersonDetails(person) : '']}
         accessory={
-          <ActionButton
-            label={label}
-            accessibilityLabel={`${label} ${person.displayName}`}
-            variant={status ? 'outlined' : 'primary'}
-            isBusy={status === 'sending'}
-            isDisabled={status !== undefined}
-            onPress={() => sendInvitation(person.handle)}
-          />
+          status === 'invited' || status === 'active' ? (
+            <AppText size="small" weight="medium" color="secondaryText">
+              {STATUS_LABELS[status]}
+            </AppText>
+          ) : (
+            <ActionButton
+              label="Invite"
+              accessibilityLabel={`Invite ${person.displayName}`}
+              isBusy={status === 'sending'}
+              onPress={() => sendInvitation(person.handle)}
+            />
+          )
         }
         onPress={() => navigation.navigate('Profile', { userId: person.userId })}
       />

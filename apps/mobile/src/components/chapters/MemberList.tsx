@@ -14,9 +14,10 @@ function getSectionTitle({ state, role }: ChapterMember): string {
   return role === 'admin' ? 'Admins' : 'Members';
 }
 
-type Props = { chapter: Chapter };
+/** `onRefresh` refetches `chapter`, whose role and member count change with the list. */
+type Props = { chapter: Chapter; onRefresh(): Promise<unknown> };
 
-export function MemberList({ chapter }: Props): ReactElement {
+export function MemberList({ chapter, onRefresh }: Props): ReactElement {
   const navigation = useStackNavigation();
   const { userId } = useSession();
   const membersQuery = useChapterMembers(chapter.id);
@@ -47,6 +48,7 @@ export function MemberList({ chapter }: Props): ReactElement {
         )}
         emptyView={invitationPrompt}
         footer={isOnlyMember && invitationPrompt}
+        onRefresh={onRefresh}
         contentContainerStyle={FLOATING_BUTTON_INSET}
       />
       {isAdmin && (

@@ -21,12 +21,8 @@ export function RevisionRow({ file, newestRevision, accessory }: Props): ReactEl
     path: buildMediaPath(file.storageKey),
     fileName: name,
   });
-  const details = joinDetails([
-    `Rev ${revision}`,
-    formatFileSize(file.sizeBytes),
-    isAvailableOffline ? 'On this phone' : null,
-  ]);
-  const origin = joinDetails([formatRelativeTime(file.createdAt), file.uploaderName ?? 'Deleted user']);
+  const details = joinDetails([`Rev ${revision}`, formatFileSize(file.sizeBytes), formatRelativeTime(file.createdAt)]);
+  const origin = joinDetails([isAvailableOffline ? 'On this phone' : null, file.uploaderName ?? 'Deleted user']);
 
   function confirmOpening(): void {
     confirmDestructiveAction({

@@ -5,6 +5,7 @@ import { spacing } from '../../theme';
 export const cardStyles = StyleSheet.create({
   card: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   content: { gap: spacing.md, padding: spacing.md },
+  column: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   /** A row that ends in icon buttons, whose touch targets supply the spacing. */
   actionRow: { flexDirection: 'row', alignItems: 'center' },

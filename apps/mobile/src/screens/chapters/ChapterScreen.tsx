@@ -66,7 +66,7 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): Re
         onChange={(nextTab) => navigation.setParams({ tab: nextTab })}
       />
       {tab === 'posts' && <ChapterPostList chapterId={chapterId} />}
-      {tab === 'members' && <MemberList chapter={chapter} />}
+      {tab === 'members' && <MemberList chapter={chapter} onRefresh={chapterQuery.refetch} />}
       {tab === 'files' && <FileList chapter={chapter} />}
       {tab === 'events' && <EventList chapter={chapter} />}
     </StackScreenLayout>
