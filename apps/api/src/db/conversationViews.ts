@@ -3,6 +3,7 @@ import type { PageQuery } from '../lib/pagination';
 import { buildReadOnlyCondition } from './chatVisibility';
 import { buildViewerMessageColumns, COMMON_MESSAGE_COLUMNS } from './messageColumns';
 import { getFirstRow, type Queryable } from './pool';
+import { buildSubstringPattern, parseSearchTerms } from './searchTerms';
 import { buildConnectedCondition } from './socketConnections';
 import { buildUserSummaryColumns } from './userSummaries';
 import { buildBlockCondition } from './visibility';
@@ -97,7 +98,7 @@ const LIST_CONVERSATIONS = `
   SELECT ${CONVERSATION_COLUMNS}, CASE WHEN conversations.kind = 'direct' THEN ${PARTICIPANTS} END AS participants
   FROM ${OWN_CONVERSATIONS}
   WHERE (conversations.last_sequence > 0 OR own.is_listed_when_empty)
-    AND ($3 = '' OR strpos(lower(${TITLE}), lower($3)) > 0)
+    AND (cardinality($3::text[]) = 0 OR normalize_search_text(${TITLE}) LIKE ALL ($3))
     AND (${LAST_MESSAGE_AT}, conversations.id) < ($4, $5)
   ORDER BY "lastMessageAt" DESC, conversations.id DESC
   LIMIT $6`;
@@ -110,11 +111,12 @@ export async function listConversations(
   page: PageQuery<ConversationCursor>,
   now: Date,
 ): Promise<Conversation[]> {
+  const patterns = (await parseSearchTerms(client, query)).map(buildSubstringPattern);
   const [lastMessageAt, id] = page.cursor ?? ['infinity', '0'];
   const { rows } = await client.query<Conversation>({
     name: 'listConversations',
     text: LIST_CONVERSATIONS,
-    values: [viewerId, now, query, lastMessageAt, id, page.limit + 1],
+    values: [viewerId, now, patterns, lastMessageAt, id, page.limit + 1],
   });
   return rows.map((row) => ({ ...row, participants: row.participants ?? undefined }));
 }

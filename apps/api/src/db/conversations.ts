@@ -65,6 +65,12 @@ export async function detachGroupPhotos(client: Queryable, uploaderId: string): 
   );
 }
 
+export async function clearPairKeys(client: Queryable, conversationIds: string[]): Promise<void> {
+  await client.query(`UPDATE conversations SET pair_key = NULL WHERE id = ANY ($1) AND kind = 'direct'`, [
+    conversationIds,
+  ]);
+}
+
 /** Deletes those of `conversationIds` that have no participant. */
 export async function deleteEmptyConversations(client: Queryable, conversationIds: string[]): Promise<void> {
   await client.query(

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
 // The ids of a full batch fit in one NOTIFY payload, which must be under 8,000 bytes.
-const MAX_BATCH_SIZE = 200;
+const MAX_BATCH_SIZE = 100;
 
 type Entry<Item> = { item: Item; resolve(): void; reject(error: unknown): void };
 
@@ -25,9 +25,9 @@ export class BatchQueue<Item> {
   }
 
   private async processEntries(): Promise<void> {
+    // Lets the other sockets that are readable in this event-loop turn join the first batch.
+    await setImmediate();
     while (this.entries.length > 0) {
-      // Lets the other sockets that are readable in this event-loop turn join the batch.
-      await setImmediate();
       const batch = this.entries.splice(0, MAX_BATCH_SIZE);
       try {
         await this.processBatch(batch.map((entry) => entry.item));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Duplex } from 'node:stream';
 import { MEGABYTE, type ServerEvent } from '@tiebeam/contracts';
 import type { WebSocket } from 'ws';
 import type { HttpError } from '../lib/errors';
@@ -27,6 +28,7 @@ export class Connection {
 
   constructor(
     readonly webSocket: WebSocket,
+    private readonly tcpSocket: Duplex,
     session: Session,
   ) {
     this.userId = session.userId;
@@ -45,6 +47,11 @@ export class Connection {
 
   sendFrame(frame: Buffer): void {
     if (!this.isReady || !this.isOpen) return;
+    // The frames of one event-loop turn share a system call, made after the next batch has gone to the database.
+    if (!this.tcpSocket.writableCorked) {
+      this.tcpSocket.cork();
+      setImmediate(() => this.tcpSocket.uncork());
+    }
     this.webSocket.send(frame, { binary: false });
     this.enforceBufferLimit();
   }

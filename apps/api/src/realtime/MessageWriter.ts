@@ -15,7 +15,7 @@ function buildIdempotencyKey({ senderId, clientId }: MessageInput): string {
   return `${senderId}:${clientId}`;
 }
 
-function sendReply({ connection, input: { clientId } }: Send, result: SendResult): void {
+export function sendReply({ connection, input: { clientId } }: Send, result: SendResult): void {
   if (result.outcome === 'notParticipant') {
     connection.sendError(createConversationNotFoundError(), clientId);
   } else if (result.outcome === 'readOnly') {
@@ -38,7 +38,10 @@ function partitionSends(sends: Send[]): { firstSends: Send[]; repeatedSends: Sen
   return { firstSends: [...firstSendsByKey.values()], repeatedSends };
 }
 
-/** Stores sends in batches, in order of arrival, and answers each with `ack` or `error` after the commit. */
+/**
+ * Stores sends in batches, in order of arrival, and answers the refused and the repeated ones.
+ * A new message is acknowledged when it is delivered, so that its `ack` never overtakes an earlier message.
+ */
 export class MessageWriter {
   readonly queue = new BatchQueue<Send>((sends) => this.processSends(sends));
   /** The batches of this instance whose `messagesStored` event has not been delivered yet. */
@@ -94,7 +97,7 @@ export class MessageWriter {
     for (const [index, send] of firstSends.entries()) {
       const result = results[index] as SendResult;
       if (result.outcome === 'stored') storedSends.push({ ...send, result });
-      sendReply(send, result);
+      else sendReply(send, result);
       for (const repeat of repeatedSends) {
         if (buildIdempotencyKey(repeat.input) === buildIdempotencyKey(send.input)) sendReply(repeat, result);
       }

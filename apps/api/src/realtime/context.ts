@@ -1,3 +1,4 @@
+import { createRealtimePool } from '../db/realtimePool';
 import type { BatchQueue } from '../lib/BatchQueue';
 import type { ServerContext } from '../types/context';
 import { ConnectionRegistry } from './ConnectionRegistry';
@@ -12,7 +13,9 @@ export type RealtimeContext = ServerContext & {
   readQueue: BatchQueue<ReadReport>;
 };
 
-export function createRealtimeContext(context: ServerContext): RealtimeContext {
+/** The returned context has its own `pool`, which the caller ends. */
+export function createRealtimeContext(serverContext: ServerContext): RealtimeContext {
+  const context = { ...serverContext, pool: createRealtimePool(serverContext.pool) };
   const connections = new ConnectionRegistry();
   return {
     ...context,

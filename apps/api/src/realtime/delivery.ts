@@ -3,7 +3,7 @@ import { BatchQueue } from '../lib/BatchQueue';
 import { isPlainText } from '../services/messages';
 import type { MessageView, RealtimeEvent } from '../types/realtime';
 import type { RealtimeContext } from './context';
-import type { StoredSend } from './MessageWriter';
+import { sendReply, type StoredSend } from './MessageWriter';
 
 function buildPlainTextView({ input, result }: StoredSend): MessageView {
   return {
@@ -41,9 +41,11 @@ async function deliverMessages(context: RealtimeContext, batchId: string, messag
     views.sort((first, second) => first.message.sequence - second.message.sequence);
   }
 
-  const senderConnectionIds = new Map(localSends.map((send) => [send.result.id, send.connection.id]));
+  const sendsByMessageId = new Map(localSends.map((send) => [send.result.id, send]));
   for (const { message, viewerIds } of views) {
-    context.connections.broadcastEvent(viewerIds, { type: 'message', message }, senderConnectionIds.get(message.id));
+    const send = sendsByMessageId.get(message.id);
+    context.connections.broadcastEvent(viewerIds, { type: 'message', message }, send?.connection.id);
+    if (send) sendReply(send, send.result);
   }
 }
 

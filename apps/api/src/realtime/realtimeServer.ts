@@ -64,11 +64,12 @@ export async function startRealtimeServer(serverContext: ServerContext): Promise
     // Frames that the client sends before `ready` wait in the socket's buffer.
     webSocket.pause();
     try {
-      const session = await findActiveSession(context, request.headers.authorization);
+      // Uses the HTTP pool, so that a burst of handshakes does not delay messages.
+      const session = await findActiveSession(serverContext, request.headers.authorization);
       if (webSocket.readyState !== webSocket.OPEN) return;
       if (!session) webSocket.close(UNAUTHORIZED_CLOSE_CODE);
       else if (!subscription.isListening) webSocket.close(TRY_AGAIN_CLOSE_CODE);
-      else await registerConnection(context, new Connection(webSocket, session));
+      else await registerConnection(context, new Connection(webSocket, request.socket, session));
     } catch (error) {
       logger.warn({ err: error }, 'WebSocket setup failed');
       webSocket.close(TRY_AGAIN_CLOSE_CODE);
@@ -90,6 +91,7 @@ export async function startRealtimeServer(serverContext: ServerContext): Promise
       await once(server, 'close');
       await subscription.stop();
       for (const queue of [messageWriter.queue, readQueue, deliveryQueue, presence]) await queue.waitUntilIdle();
+      await context.pool.end();
     },
   };
 }

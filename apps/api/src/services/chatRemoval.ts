@@ -1,4 +1,5 @@
 import {
+  clearPairKeys,
   deleteEmptyConversations,
   detachGroupPhotos,
   listConversationIdsReferencingUser,
@@ -24,6 +25,7 @@ export async function removeUserFromChats(client: Queryable, userId: string): Pr
   await lockConversations(client, conversationIds);
   await detachMessageMedia(client, userId);
   await detachGroupPhotos(client, userId);
+  await clearPairKeys(client, conversationIds);
   await leaveConversations(client, conversationIds, userId);
 }
 
