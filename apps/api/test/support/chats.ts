@@ -71,8 +71,8 @@ export function sendPipelinedTexts({ socket }: Pick<ChatUser, 'socket'>, convers
   for (const body of bodies) socket.sendEvent({ type: 'send', clientId: body, conversationId, kind: 'text', body });
 }
 
-export function generateBodies(count: number, prefix = 'Message') {
-  return Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
+export function generateBodies(count: number) {
+  return Array.from({ length: count }, (_, index) => `Message ${index + 1}`);
 }
 
 export async function markRead({ socket }: ChatUser, conversationId: string, messageId: string) {
@@ -91,4 +91,8 @@ export async function fetchParticipant(viewer: TestUser, conversationId: string,
 
 export async function fetchMessages(user: TestUser, conversationId: string): Promise<Message[]> {
   return (await user.client.get(`/conversations/${conversationId}/messages?limit=100`).expect(200)).body.items;
+}
+
+export function waitForDisconnection({ socket }: ChatUser, user: { id: string }) {
+  return socket.waitForEvent('presence', ({ userId, isConnected }) => userId === user.id && !isConnected);
 }

@@ -5,8 +5,8 @@ import { waitUntil } from './waiting';
 
 type EventOfType<Type> = Extract<ServerEvent, { type: Type }>;
 
-/** Opens a socket as `user` and waits for `ready`. The server closes it when it stops. */
-export async function openTestSocket(server: { url: string }, user: { token: string }) {
+/** Opens a socket as `user` without waiting for `ready`. The server closes it when it stops. */
+export async function connectTestSocket(server: { url: string }, user: { token: string }) {
   const webSocket = new WebSocket(server.url + REALTIME_PATH, { headers: { Authorization: `Bearer ${user.token}` } });
   const events: ServerEvent[] = [];
   webSocket.on('message', (data) => events.push(JSON.parse(String(data))));
@@ -55,6 +55,12 @@ export async function openTestSocket(server: { url: string }, user: { token: str
     await waitUntil(() => listEvents('pong').length > pongCount);
   }
 
-  await waitForEvent('ready');
   return { webSocket, events, closeCode, sendEvent, listEvents, waitForEvent, waitForPong, sendMessage };
+}
+
+/** Opens a socket as `user` and waits for `ready`. */
+export async function openTestSocket(server: { url: string }, user: { token: string }) {
+  const socket = await connectTestSocket(server, user);
+  await socket.waitForEvent('ready');
+  return socket;
 }
