@@ -23,8 +23,11 @@ export function installBrowserPolyfills(): void {
   // react-native-web logs an error for every subscription.
   BackHandler.addEventListener = () => ({ remove: () => undefined });
 
-  // A phone draws no focus outline around a text field.
-  document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
+  // A phone draws no focus outline around a text field, and grows a multiline one with its text.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>input, textarea { outline: none } textarea { field-sizing: content }</style>',
+  );
 
   // In Chromium, NetInfo listens only to navigator.connection, which can miss these changes.
   for (const eventName of ['online', 'offline']) window.addEventListener(eventName, () => void NetInfo.refresh());

@@ -8,7 +8,7 @@ import { processPhoto } from '../lib/photoProcessing';
 import { processVideo } from '../lib/videoProcessing';
 import type { ServerContext } from '../types/context';
 import type { ProcessedMedia } from '../types/media';
-import { buildVariantObjectName } from './media';
+import { buildVariantObjectName, confirmUpload } from './media';
 
 /** `filePath` is in a temporary directory of its own, which also receives the processed files. */
 type Upload = { kind: MediaKind; filePath: string; fileName: string };
@@ -48,5 +48,6 @@ export async function storeUpload(
   } catch (error) {
     throw createUnavailableError(error);
   }
+  await confirmUpload(pool, uploaderId, { ...media, variantSizes });
   return media;
 }

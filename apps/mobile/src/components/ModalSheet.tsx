@@ -50,6 +50,8 @@ export function ModalSheet({ height, onClose, children }: Props): ReactElement {
       // The default merges the sheet's content into one accessibility element.
       accessible={false}
       enableDynamicSizing={!height}
+      // Content panning would compete with the scrolling of the sheet's own list.
+      enableContentPanningGesture={!height}
       snapPoints={height && [height]}
       topInset={insets.top}
       stackBehavior="push"

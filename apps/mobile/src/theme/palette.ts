@@ -4,6 +4,7 @@ export const palette = {
   deepNavy: '#0F2846',
   ink: '#0B1626',
   amber: '#F2A33A',
+  green: '#2FB56B',
   white: '#FFFFFF',
   black: '#000000',
   paleBlue: '#C9D6E8',
