@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, it } from 'node:test';
+import { createConfirmedTeam } from '../apps/api/test/support/contributors';
 import { createTestProject } from '../apps/api/test/support/projects';
 import { createTestUser } from '../apps/api/test/support/users';
 import { listAccessibilityViolations } from './support/accessibility';
@@ -11,6 +12,10 @@ after(stopEnvironment);
 const privateUser = await createTestUser(server, { isPublic: false });
 const longNameUser = await createTestUser(server, { displayName: 'W'.repeat(100), headline: '建築'.repeat(80) });
 const longTitleProject = await createTestProject(longNameUser, { title: 'W'.repeat(160), role: 'Architect' });
+const team = await createConfirmedTeam(server, {
+  memberFields: { displayName: 'W'.repeat(100) },
+  role: 'W'.repeat(100),
+});
 
 const PATHS_BY_PAGE = {
   'Title block profile': '/u/rosa_delgado',
@@ -19,6 +24,7 @@ const PATHS_BY_PAGE = {
   'Studio profile': '/u/priya_raman',
   'long-name profile': `/u/${longNameUser.handle}`,
   project: `/u/${longNameUser.handle}/projects/${longTitleProject.id}`,
+  'project team': `/u/${team.owner.handle}/projects/${team.project.id}`,
   private: `/u/${privateUser.handle}`,
   'sign-in': '/u/maya_okafor/sign-in',
   'not-found': '/no-such-page',
@@ -48,4 +54,12 @@ it('prompts a visitor without JavaScript to sign in before following', async () 
   await page.getByRole('link', { name: 'Follow' }).click();
 
   assert.equal(await page.getByRole('heading', { level: 1 }).innerText(), 'Sign in to follow or message Maya Okafor');
+});
+
+it('leaves the buttons off a printed profile', async () => {
+  const page = await openPage('/u/maya_okafor');
+
+  await page.emulateMedia({ media: 'print' });
+
+  assert.equal(await page.getByText('Save contact').evaluate((link) => link.checkVisibility()), false);
 });

@@ -57,8 +57,9 @@ export function formatCalendarDate(calendarDate: string): string {
   });
 }
 
-export function formatCredentialDetails({ issuer, year, licenseNumber }: Credential): string {
-  return joinDetails([issuer, year, licenseNumber && `No. ${licenseNumber}`]);
+/** Returns the non-empty lines between a credential's name and its expiry. */
+export function formatCredentialDetails({ issuer, year, licenseNumber }: Credential): string[] {
+  return [joinDetails([issuer, year]), licenseNumber ? `Licence no. ${licenseNumber}` : ''].filter(Boolean);
 }
 
 /** Returns the empty string for a credential without an expiry date. */

@@ -1,12 +1,14 @@
-import { handleSchema, isFullProfile, type Profile, type RestrictedProfile } from '@tiebeam/contracts';
+import { handleSchema, idSchema, isFullProfile, type Profile, type RestrictedProfile } from '@tiebeam/contracts';
 import { Router, type Response } from 'express';
 import { createNotFoundError } from '../lib/errors';
 import { parsePageQuery } from '../lib/pagination';
 import { parseId, parsePathParameter } from '../lib/parameters';
 import { buildVcard } from '../lib/vcard';
+import { getContributionPage } from '../services/contributors';
 import { resolveHandle } from '../services/handles';
 import { getProfile } from '../services/profiles';
 import { getProject, getProjectPage } from '../services/projects';
+import { getRecommendationPage } from '../services/recommendations';
 import type { ServerContext } from '../types/context';
 import { renderPrivatePage, renderProfilePage, renderProjectPage, renderSignInPage } from '../views/publicPages';
 import { projectCursorSchema } from './projects';
@@ -36,9 +38,15 @@ export function createPublicPageRouter(context: ServerContext): Router {
       response.send(renderPrivatePage(profile));
       return;
     }
-    const page = parsePageQuery(request.query, projectCursorSchema);
-    const projects = page.cursor === null ? profile.projects : await getProjectPage(pool, profile.userId, null, page);
-    response.send(renderProfilePage(config, { ...profile, projects }));
+    const projectPage = parsePageQuery(request.query, projectCursorSchema);
+    const contributionPage = parsePageQuery({ cursor: request.query.contributionCursor }, idSchema);
+    const recommendationPage = parsePageQuery({ cursor: request.query.recommendationCursor }, idSchema);
+    const [projects, contributions, recommendations] = await Promise.all([
+      projectPage.cursor === null ? profile.projects : getProjectPage(pool, profile.userId, null, projectPage),
+      getContributionPage(pool, profile.userId, null, contributionPage),
+      getRecommendationPage(pool, profile.userId, null, recommendationPage),
+    ]);
+    response.send(renderProfilePage(config, { ...profile, projects }, { contributions, recommendations }));
   });
 
   router.get('/:handle/projects/:id', async (request, response: PageResponse) => {

@@ -66,6 +66,12 @@ export async function getProfile(
   return { userId, handle: row.handle, displayName: row.displayName, avatarUrl: row.avatarUrl, isPublic: false };
 }
 
+export async function getOwnProfile(context: ServerContext, userId: string): Promise<OwnProfile> {
+  const row = await findProfile(context.pool, userId, userId);
+  if (!row) throw createNotFoundError(PROFILE_NOT_FOUND);
+  return buildOwnProfile(context, row);
+}
+
 /** Returns false for a private profile that the viewer may not see. Throws 404 for a missing or blocked one. */
 export async function canViewProfile(client: Queryable, userId: string, viewerId: string | null): Promise<boolean> {
   const access = await findProfileAccess(client, userId, viewerId);

@@ -2,19 +2,26 @@ import {
   buildMediaPath,
   formatProfession,
   joinDetails,
+  type Contribution,
+  type Page,
   type Profile,
   type ProjectDetail,
+  type Recommendation,
   type UserSummary,
 } from '@tiebeam/contracts';
 import type { Config } from '../config';
 import { renderTemplate } from './templateEngine';
 
-export function renderProfilePage({ publicUrl }: Config, profile: Profile): string {
+type ProfileLists = { contributions: Page<Contribution>; recommendations: Page<Recommendation> };
+
+export function renderProfilePage({ publicUrl }: Config, profile: Profile, lists: ProfileLists): string {
   const coverKey = profile.projects.items[0]?.photoKeys[0];
   const imagePath = coverKey ? buildMediaPath(coverKey) : profile.avatarUrl;
   return renderTemplate('profile', {
     title: profile.displayName,
     user: profile,
+    ...lists,
+    logoUrl: profile.card.logoKey && `${buildMediaPath(profile.card.logoKey)}?width=320`,
     linkPreview: {
       type: 'profile',
       url: profile.publicUrl,

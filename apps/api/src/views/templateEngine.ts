@@ -3,6 +3,8 @@ import {
   buildMediaPath,
   buildPhoneUrl,
   formatCount,
+  formatCredentialDetails,
+  formatCredentialExpiry,
   formatDisplayUrl,
   formatProfession,
   getAvatarColor,
@@ -10,6 +12,7 @@ import {
   getInitials,
   joinDetails,
   PHOTO_WIDTHS,
+  RELATIONSHIP_LABELS,
 } from '@tiebeam/contracts';
 import { Eta } from 'eta';
 import { TEMPLATE_DIRECTORY } from '../directories';
@@ -26,12 +29,15 @@ const TEMPLATE_HELPERS = {
   buildPhoneUrl,
   buildSourceSet,
   formatCount,
+  formatCredentialDetails,
+  formatCredentialExpiry,
   formatDisplayUrl,
   formatProfession,
   getAvatarColor,
   getCardColors,
   getInitials,
   joinDetails,
+  RELATIONSHIP_LABELS,
 };
 
 /** Templates read `data` and the helpers from `it`. The `<%= %>` tag escapes its value. */

@@ -22,6 +22,7 @@
   --text: #0b1626;
   --secondary-text: #566377;
   --link: #1d5aa3;
+  --error: #c22b2b;
 }
 
 @media screen and (prefers-color-scheme: dark) {
@@ -34,6 +35,7 @@
     --text: #f4f6fa;
     --secondary-text: #9aa9be;
     --link: #8fb8e8;
+    --error: #ff8a80;
   }
 }
 
@@ -146,6 +148,13 @@ h2 {
   color: var(--secondary-text);
   font-size: 0.75rem;
   text-align: center;
+}
+
+.footer a {
+  display: inline-block;
+  padding: 16px 12px;
+  color: var(--link);
+  text-decoration: underline;
 }
 
 .actions {

@@ -40,8 +40,31 @@
   background: var(--surface);
 }
 
-.project-grid a:hover strong {
+.project-grid a:hover strong,
+.list-link:hover strong {
   text-decoration: underline;
+}
+
+.list-link .avatar {
+  width: 48px;
+  height: 48px;
+  font-size: 17px;
+}
+
+.thumbnail {
+  flex: none;
+  border-radius: 8px;
+  object-fit: cover;
+}
+
+.recommendation {
+  margin-top: 8px;
+}
+
+.expired {
+  color: var(--error);
+  font-size: 0.875rem;
+  font-weight: 600;
 }
 
 .next-page {
