@@ -1,9 +1,17 @@
-import { profileInputSchema, type OwnProfile, type Profession } from '@tiebeam/contracts';
+import { profileInputSchema, type Credential, type OwnProfile, type Profession } from '@tiebeam/contracts';
 import type { DraftPhoto } from '../types/photos';
 import { useSaveProfile } from './useAccount';
 import { useDraftForm, type DraftForm } from './useDraftForm';
 
-export const EMPTY_CREDENTIAL = { name: '', issuer: '', year: '' };
+type CredentialValues = { name: string; issuer: string; year: string; licenseNumber: string; expiresOn: string | null };
+
+export const EMPTY_CREDENTIAL: CredentialValues = {
+  name: '',
+  issuer: '',
+  year: '',
+  licenseNumber: '',
+  expiresOn: null,
+};
 
 type ProfileValues = {
   photos: DraftPhoto[];
@@ -13,11 +21,15 @@ type ProfileValues = {
   location: string;
   /** Undefined during Onboarding, when the server generates the handle. */
   handle: string | undefined;
-  credentials: (typeof EMPTY_CREDENTIAL)[];
+  credentials: CredentialValues[];
   isPublic: boolean;
 };
 
 export type ProfileForm = DraftForm<ProfileValues>;
+
+function buildCredentialValues({ name, issuer, year, licenseNumber, expiresOn }: Credential): CredentialValues {
+  return { name, issuer, year: String(year ?? ''), licenseNumber: licenseNumber ?? '', expiresOn };
+}
 
 function buildInitialValues(profile: OwnProfile | null): ProfileValues {
   return {
@@ -27,8 +39,7 @@ function buildInitialValues(profile: OwnProfile | null): ProfileValues {
     headline: profile?.headline ?? '',
     location: profile?.location ?? '',
     handle: profile?.handle,
-    credentials:
-      profile?.credentials.map((credential) => ({ ...credential, year: String(credential.year ?? '') })) ?? [],
+    credentials: profile?.credentials.map(buildCredentialValues) ?? [],
     isPublic: profile?.isPublic ?? true,
   };
 }

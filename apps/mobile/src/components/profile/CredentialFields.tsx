@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { EMPTY_CREDENTIAL, type ProfileForm } from '../../hooks/useProfileForm';
 import { useStyles } from '../../hooks/useStyles';
-import { bindInput } from '../../hooks/useSubmitForm';
+import { bindInput, getFieldError } from '../../hooks/useSubmitForm';
 import { defineStyles, radius, spacing } from '../../theme';
 import { ActionButton } from '../ActionButton';
 import { FormInput } from '../FormInput';
 import { SectionTitle } from '../SectionTitle';
+import { CredentialExpiryField } from './CredentialExpiryField';
 
 type Props = Pick<ProfileForm, 'form'>;
 
@@ -41,6 +42,26 @@ export function CredentialFields({ form }: Props): ReactElement {
                   )}
                 </form.Field>
               </View>
+              <form.Field name={`credentials[${index}].licenseNumber`}>
+                {(field) => (
+                  <FormInput
+                    label="Licence number"
+                    {...bindInput(field)}
+                    placeholder="Optional"
+                    autoCapitalize="characters"
+                    autoCorrect={false}
+                  />
+                )}
+              </form.Field>
+              <form.Field name={`credentials[${index}].expiresOn`}>
+                {(field) => (
+                  <CredentialExpiryField
+                    value={field.state.value}
+                    error={getFieldError(field)}
+                    onChange={field.handleChange}
+                  />
+                )}
+              </form.Field>
               <ActionButton
                 label="Remove"
                 accessibilityLabel={`Remove credential ${index + 1}`}

@@ -21,6 +21,11 @@ export function OwnProfileScreen(): ReactElement {
       actions={
         <>
           <IconButton
+            icon="document-text-outline"
+            label="Portfolio PDF"
+            onPress={() => navigation.navigate('PortfolioPdf')}
+          />
+          <IconButton
             icon="share-outline"
             label="Share profile link"
             onPress={() => void Share.share({ message: profile.publicUrl }).catch(showError)}

@@ -7,6 +7,7 @@ import { ProjectFacts } from '../../components/projects/ProjectFacts';
 import { ProjectGallery } from '../../components/projects/ProjectGallery';
 import { QueryStatusView } from '../../components/QueryStatusView';
 import { StackScreenLayout } from '../../components/StackScreenLayout';
+import { ProjectTeam } from '../../components/team/ProjectTeam';
 import { useProject } from '../../hooks/useProjects';
 import { getVisibleData } from '../../lib/queryData';
 import { spacing } from '../../theme';
@@ -37,6 +38,7 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
         <View style={styles.sections}>
           <ProjectFacts project={project} />
           {project.description ? <AppText selectable>{project.description}</AppText> : null}
+          <ProjectTeam project={project} />
         </View>
       </ScrollView>
     </StackScreenLayout>

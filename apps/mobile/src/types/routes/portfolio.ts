@@ -3,6 +3,8 @@ export type PortfolioRoutes = {
   Project: { projectId: string };
   NewProject: undefined;
   EditProject: { projectId: string };
+  AddContributor: { projectId: string };
+  PortfolioPdf: undefined;
   ReorderProjects: undefined;
   PhotoViewer: { photoKeys: string[]; initialIndex: number };
   CardStudio: undefined;

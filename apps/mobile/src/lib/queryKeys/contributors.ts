@@ -1,0 +1,3 @@
+export const contributorKeys = {
+  getContributionsKey: (userId: string): string[] => ['contributions', userId],
+};
