@@ -8,10 +8,13 @@ import { buildChapterPostCondition, buildProfilePostCondition } from './postVisi
 
 const MAX_BIGINT = '9223372036854775807';
 
+// Planning the feed takes longer than running it. The subquery hides the value from the planner, so no
+// custom plan looks cheaper than the cached generic one, and PostgreSQL stops planning each execution.
+const ROW_COUNT = '(SELECT $3::integer)';
+
 // Scanning ten index entries costs less than looking up one author.
 const SCANNED_POSTS_PER_AUTHOR = 10;
-// A constant bound also keeps the plan's estimated cost independent of the table's size, so PostgreSQL
-// neither plans each execution again nor JIT-compiles it.
+// A constant bound also keeps the plan's estimated cost below the JIT threshold, whatever the table's size.
 const MAX_SCANNED_POSTS = 20_000;
 
 // Fast when the authors wrote a large share of the newest posts. IS TRUE turns the IN into a hashed
@@ -29,7 +32,7 @@ const SCAN_NEWEST_POSTS = `
   WHERE (author_id IN (SELECT author_id FROM authors)) IS TRUE
     AND ${buildProfilePostCondition('scanned_posts.author_id', '$1')}
   ORDER BY id DESC
-  LIMIT $3`;
+  LIMIT ${ROW_COUNT}`;
 
 function buildAuthorPostsQuery(authorId: string, rowCount: string): string {
   return `
@@ -53,20 +56,11 @@ const LOOK_UP_POSTS_BY_AUTHOR = `
     ) AS ranked_authors
     WHERE ${buildProfilePostCondition('ranked_authors.author_id', '$1')}
     ORDER BY id DESC
-    LIMIT $3
-  ) AS latest_authors, LATERAL (${buildAuthorPostsQuery('latest_authors.author_id', '$3')}) AS author_posts`;
-
-function buildChapterPostsQuery(chapterId: string): string {
-  return `
-    SELECT id
-    FROM posts
-    WHERE chapter_id = ${chapterId} AND id < $2 AND ${buildChapterPostCondition('posts', '$1')}
-    ORDER BY id DESC
-    LIMIT $3`;
-}
+    LIMIT ${ROW_COUNT}
+  ) AS latest_authors, LATERAL (${buildAuthorPostsQuery('latest_authors.author_id', ROW_COUNT)}) AS author_posts`;
 
 // The lookup by author runs only when the scan does not fill the page.
-const LIST_FEED_POSTS = buildPostDetailsQuery(`
+const SELECT_PROFILE_POSTS = `
   WITH authors AS (
     SELECT followee_id AS author_id FROM follows WHERE follower_id = $1
     UNION ALL
@@ -74,13 +68,30 @@ const LIST_FEED_POSTS = buildPostDetailsQuery(`
   ), scan_matches AS (${SCAN_NEWEST_POSTS})
   SELECT id FROM scan_matches WHERE (SELECT count(*) FROM scan_matches) = $3
   UNION ALL
-  SELECT id FROM (${LOOK_UP_POSTS_BY_AUTHOR}) AS lookup_matches WHERE (SELECT count(*) FROM scan_matches) < $3
+  SELECT id FROM (${LOOK_UP_POSTS_BY_AUTHOR}) AS lookup_matches WHERE (SELECT count(*) FROM scan_matches) < $3`;
+
+// When the profile posts fill the page, no Chapter post older than the last of them can be on it.
+const PAGE_LOWER_BOUND = 'coalesce((SELECT id FROM profile_posts ORDER BY id DESC OFFSET $3 - 1 LIMIT 1), 0)';
+
+function buildChapterPostsQuery(chapterId: string, lowerBound = '0'): string {
+  return `
+    SELECT id
+    FROM posts
+    WHERE chapter_id = ${chapterId} AND id < $2 AND id > ${lowerBound} AND ${buildChapterPostCondition('posts', '$1')}
+    ORDER BY id DESC
+    LIMIT ${ROW_COUNT}`;
+}
+
+const LIST_FEED_POSTS = buildPostDetailsQuery(`
+  WITH profile_posts AS (${SELECT_PROFILE_POSTS})
+  SELECT id FROM profile_posts
   UNION ALL
   SELECT id
-  FROM chapter_members, LATERAL (${buildChapterPostsQuery('chapter_members.chapter_id')}) AS chapter_posts
+  FROM chapter_members,
+    LATERAL (${buildChapterPostsQuery('chapter_members.chapter_id', PAGE_LOWER_BOUND)}) AS chapter_posts
   WHERE user_id = $1 AND state = 'active'
   ORDER BY id DESC
-  LIMIT $3`);
+  LIMIT ${ROW_COUNT}`);
 
 export function listFeedPosts(client: Queryable, viewerId: string, page: PageQuery<string>): Promise<Post[]> {
   return queryPostDetails(client, {

@@ -1,4 +1,4 @@
-import type { ChapterSummary, Post, PostInput } from '@tiebeam/contracts';
+import type { Post, PostInput } from '@tiebeam/contracts';
 import { getFirstRow, type Queryable } from './pool';
 import { buildPostDetailsQuery, queryPostDetails } from './postDetails';
 import { buildPostAccessCondition } from './postVisibility';
@@ -52,18 +52,6 @@ export async function lockOwnProject(client: Queryable, ownerId: string, project
     ownerId,
   ]);
   return rowCount === 1;
-}
-
-export async function findMembershipState(
-  client: Queryable,
-  chapterId: string,
-  userId: string,
-): Promise<ChapterSummary['state'] | undefined> {
-  const { rows } = await client.query<Pick<ChapterSummary, 'state'>>(
-    'SELECT state FROM chapter_members WHERE chapter_id = $1 AND user_id = $2',
-    [chapterId, userId],
-  );
-  return rows[0]?.state;
 }
 
 export async function insertPost(

@@ -1,11 +1,11 @@
 import type { Page, Post, PostInput } from '@tiebeam/contracts';
 import type { Pool } from 'pg';
+import { lockChapter } from '../db/chapters';
 import { listChapterPosts, listFeedPosts } from '../db/feed';
 import { runTransaction, type Queryable } from '../db/pool';
 import {
   deleteLike,
   deletePostRow,
-  findMembershipState,
   findPostIdByClientId,
   findVisiblePost,
   insertLike,
@@ -19,16 +19,11 @@ import { createNotFoundError, HttpError } from '../lib/errors';
 import { buildPage, type PageQuery } from '../lib/pagination';
 import type { ServerContext } from '../types/context';
 import { recordActivity } from './activity';
+import { requireChapterMember } from './chapterAccess';
 import { announceSharedItemDeletion } from './chatAnnouncements';
 import { requireOwnMedia } from './media';
 
 const MISSING_POST_MESSAGE = 'This post is no longer available.';
-
-async function requireActiveMember(client: Queryable, chapterId: string, userId: string): Promise<void> {
-  const state = await findMembershipState(client, chapterId, userId);
-  if (!state) throw createNotFoundError('This Chapter is no longer available.');
-  if (state === 'invited') throw new HttpError(403, 'forbidden', 'Accept the invitation first.');
-}
 
 async function requireOwnProject(client: Queryable, userId: string, projectId: string): Promise<void> {
   if (await lockOwnProject(client, userId, projectId)) return;
@@ -61,7 +56,7 @@ export async function getChapterPostPage(
   viewerId: string,
   page: PageQuery<string>,
 ): Promise<Page<Post>> {
-  await requireActiveMember(pool, chapterId, viewerId);
+  await requireChapterMember(pool, chapterId, viewerId);
   return buildPage(await listChapterPosts(pool, chapterId, viewerId, page), page.limit, (post) => post.id);
 }
 
@@ -79,7 +74,10 @@ export async function createPost(
     const existingId = clientId && (await findPostIdByClientId(client, authorId, clientId));
     if (existingId) return { post: await getPost(client, existingId, authorId), isCreated: false };
 
-    if (chapterId) await requireActiveMember(client, chapterId, authorId);
+    if (chapterId) {
+      await lockChapter(client, chapterId);
+      await requireChapterMember(client, chapterId, authorId);
+    }
     if (projectId) await requireOwnProject(client, authorId, projectId);
     await requireOwnMedia(client, authorId, photoKeys, 'photo', 'photoKeys');
 
