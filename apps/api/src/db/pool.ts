@@ -19,6 +19,8 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     keepAlive: true,
+    // The visibility subqueries inflate cost estimates, so JIT would spend 100 ms compiling a 3 ms statement.
+    options: '-c jit=off',
     types: typeParsers,
   });
 
