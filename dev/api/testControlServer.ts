@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express from 'express';
 import { createSession } from '../../apps/api/src/services/sessions';
-import { waitForJobs } from '../../apps/api/test/support/waiting';
+import { listPushes, waitForViewingState } from '../../apps/api/test/support/notifications';
 import { startTemporaryServer, type TemporaryServer } from './temporaryServer';
 
 // The API cannot run inside Jest's React Native environment, so Jest forks this process. It hosts one
@@ -32,11 +32,14 @@ app.get('/:workerId/mails', async (request, response) => {
   response.json(server.receivedMails);
 });
 
-// Waits for the due jobs first, so an empty list means that no push was sent.
 app.get('/:workerId/pushes/:token', async (request, response) => {
-  const server = await getServer(request.params.workerId);
-  await waitForJobs(server);
-  response.json(server.pushSender.listPushes(request.params.token));
+  response.json(await listPushes(await getServer(request.params.workerId), request.params.token));
+});
+
+// Responds once the user has no conversation on screen.
+app.get('/:workerId/viewing-end/:userId', async (request, response) => {
+  await waitForViewingState(await getServer(request.params.workerId), request.params.userId, false);
+  response.end();
 });
 
 app.post('/:workerId/clock', async (request, response) => {

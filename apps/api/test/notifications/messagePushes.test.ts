@@ -11,6 +11,7 @@ import {
   listPushes,
   putNotificationPrefs,
   registerPushToken,
+  waitForViewingState,
 } from '../support/notifications';
 import { insertTestBlock } from '../support/relationships';
 import { startTestServer } from '../support/server';
@@ -35,15 +36,10 @@ async function createChat(groupName?: string) {
   return { sender, recipient, pushToken, conversationId, sendMessage };
 }
 
-async function isViewing(user: TestUser) {
-  const statement = 'SELECT FROM socket_connections WHERE user_id = $1 AND viewing_conversation_id IS NOT NULL';
-  return (await pool.query(statement, [user.id])).rowCount === 1;
-}
-
 async function viewConversation(user: TestUser, conversationId: string, instance: { url: string } = server) {
   const socket = await openTestSocket(instance, user);
   socket.sendEvent({ type: 'viewing', conversationId });
-  await waitUntil(() => isViewing(user));
+  await waitForViewingState(server, user.id, true);
   return socket;
 }
 
@@ -199,7 +195,7 @@ describe('viewing', () => {
   it('ends when the socket drops', async () => {
     const { recipient, pushToken, conversationId, sendMessage } = await createChat();
     (await viewConversation(recipient, conversationId)).webSocket.terminate();
-    await waitUntil(async () => !(await isViewing(recipient)));
+    await waitForViewingState(server, recipient.id, false);
 
     await sendMessage();
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Activity } from '@tiebeam/contracts';
 import type { TemporaryServer } from '../../../../dev/api/temporaryServer';
 import { createTestUser, type TestUser } from './users';
-import { waitForJobs } from './waiting';
+import { waitForJobs, waitUntil } from './waiting';
 
 /** Registers `token` for the session of `user`, and returns it. */
 export async function registerPushToken(user: Pick<TestUser, 'client'>, token: string = randomUUID()) {
@@ -29,6 +29,18 @@ export async function listPushes(server: TemporaryServer, pushToken: string) {
 
 export async function countPushes(server: TemporaryServer, pushToken: string) {
   return (await listPushes(server, pushToken)).length;
+}
+
+export function waitForViewingState({ context }: TemporaryServer, userId: string, isViewing: boolean) {
+  return waitUntil(async () => {
+    const { rows } = await context.pool.query(
+      `SELECT EXISTS (
+         SELECT FROM socket_connections WHERE user_id = $1 AND viewing_conversation_id IS NOT NULL
+       ) AS "isViewing"`,
+      [userId],
+    );
+    return rows[0].isViewing === isViewing;
+  });
 }
 
 export async function listActivities(user: TestUser): Promise<Activity[]> {
