@@ -10,6 +10,7 @@ import { renderTemplate } from './templateEngine';
 const LINE_LENGTH = 70;
 const HERO_LINE_COUNT = 13;
 const MOSAIC_LINE_COUNT = 30;
+const MAX_SHORT_HEADING_LENGTH = 45;
 const DOUBLE_WIDTH_CHARACTER = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]/gu;
 
 /** Returns the font package's stylesheet with each font file embedded. */
@@ -43,9 +44,14 @@ function choosePhotoLayout(project: ProjectDetail): 'hero' | 'mosaic' | 'strip' 
   return lineCount <= MOSAIC_LINE_COUNT ? 'mosaic' : 'strip';
 }
 
+function getHeadingClass(heading: string): string {
+  return heading.length > MAX_SHORT_HEADING_LENGTH ? 'long-heading' : '';
+}
+
 export function renderPortfolioDocument(document: PortfolioDocument): string {
   return renderTemplate('portfolio', {
     ...document,
+    getHeadingClass,
     stylesheet: STYLESHEET,
     month: document.createdAt.toLocaleDateString('en-GB', { month: 'long', year: 'numeric', timeZone: 'UTC' }),
     projects: document.projects.map((project) => ({

@@ -127,6 +127,16 @@
     gap: 40px;
   }
 
+  /* The team goes under the summary, beside the photos. */
+  .project {
+    grid-template-rows: auto 1fr;
+    row-gap: 24px;
+  }
+
+  .project-photos {
+    grid-row: span 2;
+  }
+
   .profile-content {
     gap: 32px;
     padding-top: 128px;

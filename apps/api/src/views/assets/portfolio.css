@@ -105,6 +105,10 @@ figure,
   font-size: 30pt;
 }
 
+.cover .long-heading {
+  font-size: 20pt;
+}
+
 .cover header .secondary {
   font-size: 10.5pt;
 }
@@ -162,6 +166,10 @@ figure,
 .sheet h2 {
   margin-block: 4mm;
   font-size: 20pt;
+}
+
+.sheet .long-heading {
+  font-size: 13pt;
 }
 
 .photos img {

@@ -65,7 +65,7 @@ li,
 
 .profile-content > section,
 .project-photos {
-  margin-top: 24px;
+  margin-block: 24px;
 }
 
 .project-grid {
