@@ -14,6 +14,7 @@ import {
   type VisibleArea,
 } from '../lib/chat/chatHeadLayout';
 
+const PRESSED_SCALE = 0.92;
 const ACTIVE_TARGET_SCALE = 1.4;
 
 type ChatHeadDrag = {
@@ -38,6 +39,7 @@ export function useChatHeadDrag(onClose: () => void): ChatHeadDrag {
   const targetPosition = computeCloseTargetPosition(visibleArea);
   const x = useSharedValue(restingPosition.x);
   const y = useSharedValue(restingPosition.y);
+  const isPressed = useSharedValue(false);
   const isDragging = useSharedValue(false);
 
   // `dropPosition` is a dependency because a drop must also return to an unchanged resting position.
@@ -56,6 +58,7 @@ export function useChatHeadDrag(onClose: () => void): ChatHeadDrag {
   }
 
   const panGesture = Gesture.Pan()
+    .onBegin(() => isPressed.set(true))
     .onStart(() => isDragging.set(true))
     .onChange(({ changeX, changeY }) => {
       x.set(x.get() + changeX);
@@ -64,9 +67,12 @@ export function useChatHeadDrag(onClose: () => void): ChatHeadDrag {
     .onEnd(() => {
       isDragging.set(false);
       scheduleOnRN(handleDrop, { x: x.get(), y: y.get() });
-    });
+    })
+    .onFinalize(() => isPressed.set(false));
 
-  const bubbleStyle = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }, { translateY: y.get() }] }));
+  const bubbleStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: isPressed.get() ? PRESSED_SCALE : 1 }],
+  }));
   const closeTargetStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isDragging.get() ? 1 : 0),
     transform: [

@@ -1,6 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createGroupChat, openDirectChat, openGroupChat, selectChatOption } from '../support/chat';
-import { openTab, pressButton } from '../support/interactions';
+import { openTab } from '../support/interactions';
+
+/** The tap and the drag are native gestures, which the Chromium tests perform. */
+function performChatHeadAction(actionName: string) {
+  fireEvent(screen.getByRole('button', { name: /^Chat head/ }), 'accessibilityAction', { nativeEvent: { actionName } });
+}
 
 async function popOutDirectChat() {
   const chat = await openDirectChat();
@@ -13,7 +18,7 @@ async function popOutDirectChat() {
 it('opens the chat sheet from the bubble over the Profile screen', async () => {
   await popOutDirectChat();
 
-  await pressButton('Chat head: Tomas Lindqvist');
+  performChatHeadAction('activate');
 
   expect(await screen.findByText('Hello')).toBeOnTheScreen();
 });
@@ -29,7 +34,7 @@ it('counts a new message on the bubble', async () => {
 it('closes with an accessibility action', async () => {
   await popOutDirectChat();
 
-  fireEvent(screen.getByLabelText(/^Chat head/), 'accessibilityAction', { nativeEvent: { actionName: 'close' } });
+  performChatHeadAction('close');
 
   expect(screen.queryByLabelText(/^Chat head/)).not.toBeOnTheScreen();
 });

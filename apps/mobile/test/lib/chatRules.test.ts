@@ -1,9 +1,11 @@
-import type { Conversation, Message, Participant } from '@tiebeam/contracts';
+import { LIMITS, type Conversation, type Message, type Participant } from '@tiebeam/contracts';
+import { prepareAttachment } from '../../src/lib/chat/attachments';
 import { computeRestingPosition, CHAT_HEAD_SIZE } from '../../src/lib/chat/chatHeadLayout';
 import { getPresenceEndTime, hasMatchingName, isReadByAll } from '../../src/lib/chat/conversations';
 import { listMessages, mergeHistories } from '../../src/lib/chat/messageCache';
 import { splitTextByLinks } from '../../src/lib/chat/textLinks';
 import { buildThreadRows } from '../../src/lib/chat/threadRows';
+import { fakeFileStorage } from '../support/files';
 
 const OWN_USER_ID = '1';
 const NOON = '2027-01-07T12:00:00.000Z';
@@ -64,7 +66,7 @@ describe('buildThreadRows', () => {
 
     const rows = buildThreadRows(buildGroup(), messages, [], OWN_USER_ID);
 
-    expect(rows.map(({ startsDay }) => startsDay)).toEqual([true, false, true]);
+    expect(rows.map(({ dayLabel }) => dayLabel !== null)).toEqual([true, false, true]);
   });
 
   it("names the sender on the first of another member's consecutive messages", () => {
@@ -93,6 +95,14 @@ it('counts a disconnected user as active for 2 minutes', () => {
 
 it('matches a conversation name regardless of case, accents or word order', () => {
   expect(hasMatchingName(buildGroup(), 'REV facade', OWN_USER_ID)).toBe(true);
+});
+
+it('refuses a video above 100 MB', async () => {
+  const fileStorage = { ...fakeFileStorage, getFileSize: async () => LIMITS.videoBytes + 1 };
+
+  const attachment = prepareAttachment(fileStorage, { uri: 'file:///video.mp4', type: 'video', width: 1, height: 1 });
+
+  await expect(attachment).rejects.toThrow('That video is too large. The limit is 100 MB.');
 });
 
 it('rests the chat head above the keyboard', () => {

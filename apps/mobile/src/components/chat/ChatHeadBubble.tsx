@@ -1,7 +1,7 @@
 import type { Conversation } from '@tiebeam/contracts';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector, Pressable } from 'react-native-gesture-handler';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useChatHeadDrag } from '../../hooks/useChatHeadDrag';
 import { CHAT_HEAD_SIZE } from '../../lib/chat/chatHeadLayout';
@@ -14,6 +14,7 @@ import { ConversationAvatar } from './ConversationAvatar';
 
 const RING_WIDTH = 2;
 const ACCESSIBILITY_ACTIONS = [
+  { name: 'activate', label: 'Open chat' },
   { name: 'switchEdge', label: 'Move to the other side' },
   { name: 'close', label: 'Close chat head' },
 ];
@@ -24,23 +25,29 @@ export function ChatHeadBubble({ conversation, onPress, onClose }: Props): React
   const { panGesture, bubbleStyle, closeTargetStyle, switchEdge } = useChatHeadDrag(onClose);
   const { unreadCount } = conversation;
   const label = `Chat head: ${getConversationIdentity(conversation, useSession().userId).displayName}`;
+  const tapGesture = Gesture.Tap().runOnJS(true).onStart(onPress);
+
+  function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    if (actionName === 'activate') onPress();
+    if (actionName === 'switchEdge') switchEdge();
+    if (actionName === 'close') onClose();
+  }
 
   return (
     <View style={styles.overlay}>
       <Animated.View style={[styles.circle, styles.closeTarget, closeTargetStyle]}>
         <AppIcon name="close" size={28} color="onHeader" />
       </Animated.View>
-      <GestureDetector gesture={panGesture}>
-        <Animated.View style={[styles.circle, styles.bubble, bubbleStyle]}>
-          <Pressable
-            role="button"
-            aria-label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : label}
-            accessibilityActions={ACCESSIBILITY_ACTIONS}
-            onAccessibilityAction={({ nativeEvent }) => (nativeEvent.actionName === 'close' ? onClose() : switchEdge())}
-            onPress={onPress}
-          >
-            <ConversationAvatar conversation={conversation} size={CHAT_HEAD_SIZE - 2 * RING_WIDTH} />
-          </Pressable>
+      <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)}>
+        <Animated.View
+          accessible
+          role="button"
+          aria-label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : label}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={handleAccessibilityAction}
+          style={[styles.circle, styles.bubble, bubbleStyle]}
+        >
+          <ConversationAvatar conversation={conversation} size={CHAT_HEAD_SIZE - 2 * RING_WIDTH} />
           <CountBadge count={unreadCount} style={styles.badge} />
         </Animated.View>
       </GestureDetector>

@@ -1,4 +1,4 @@
-import { BottomSheetTextInput, useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { Conversation } from '@tiebeam/contracts';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -16,7 +16,6 @@ type Props = { conversation: Conversation; onClose(): void };
 export function ChatSheet({ conversation, onClose }: Props): ReactElement {
   const styles = useStyles(buildStyles);
   const navigation = useStackNavigation();
-  const renderScrollComponent = useBottomSheetScrollableCreator();
 
   // A photo or a shared card opens a screen, which the sheet would cover.
   useEffect(() => navigation.addListener('state', onClose), [navigation, onClose]);
@@ -39,7 +38,6 @@ export function ChatSheet({ conversation, onClose }: Props): ReactElement {
         conversation={conversation}
         isVisible
         InputComponent={BottomSheetTextInput as MessageInputComponent}
-        renderScrollComponent={renderScrollComponent}
       />
     </ModalSheet>
   );

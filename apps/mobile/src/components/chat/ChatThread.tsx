@@ -1,4 +1,3 @@
-import type { FlashListProps } from '@shopify/flash-list';
 import type { Conversation } from '@tiebeam/contracts';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +5,7 @@ import { useOutboxEntries } from '../../hooks/useChatState';
 import { useMessages } from '../../hooks/useMessages';
 import { useReadReceipts } from '../../hooks/useReadReceipts';
 import { listMessages } from '../../lib/chat/messageCache';
-import { buildThreadRows, type ThreadRow } from '../../lib/chat/threadRows';
+import { buildThreadRows } from '../../lib/chat/threadRows';
 import { useSession } from '../../state/SessionContext';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -19,13 +18,12 @@ type Props = {
   conversation: Conversation;
   /** False while another screen or the chat sheet covers the thread. */
   isVisible: boolean;
-  /** A sheet passes its own text input and scroll view. */
+  /** BottomSheetTextInput inside a sheet. */
   InputComponent?: MessageInputComponent;
-  renderScrollComponent?: FlashListProps<ThreadRow>['renderScrollComponent'];
 };
 
 /** The messages and the input, for both the Chat screen and the chat sheet. */
-export function ChatThread({ conversation, isVisible, InputComponent, renderScrollComponent }: Props): ReactElement {
+export function ChatThread({ conversation, isVisible, InputComponent }: Props): ReactElement {
   const { userId } = useSession();
   const messagesQuery = useMessages(conversation.id);
   const entries = useOutboxEntries();
@@ -39,12 +37,7 @@ export function ChatThread({ conversation, isVisible, InputComponent, renderScro
   return (
     <>
       {rows.length > 0 ? (
-        <MessageList
-          rows={rows}
-          query={messagesQuery}
-          canReply={!conversation.isReadOnly}
-          renderScrollComponent={renderScrollComponent}
-        />
+        <MessageList rows={rows} query={messagesQuery} canReply={!conversation.isReadOnly} />
       ) : (
         <View style={styles.placeholder}>
           {messagesQuery.data ? (

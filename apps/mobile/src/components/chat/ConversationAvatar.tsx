@@ -5,7 +5,7 @@ import { useIsPeerActive } from '../../hooks/useChatState';
 import { useStyles } from '../../hooks/useStyles';
 import { getConversationIdentity } from '../../lib/chat/conversations';
 import { useSession } from '../../state/SessionContext';
-import { defineStyles, radius } from '../../theme';
+import { defineStyles, palette, radius } from '../../theme';
 import { UserAvatar } from '../UserAvatar';
 
 type Props = { conversation: Conversation; size?: number };
@@ -34,6 +34,6 @@ const buildStyles = defineStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.background,
     borderRadius: radius.pill,
-    backgroundColor: colors.success,
+    backgroundColor: palette.green,
   },
 }));

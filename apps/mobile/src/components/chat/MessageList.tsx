@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Message } from '@tiebeam/contracts';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, View, type NativeScrollEvent } from 'react-native';
@@ -14,17 +14,13 @@ import { MessageRow } from './MessageRow';
 const BOTTOM_THRESHOLD = 0.2;
 const SCROLL_POSITION_OPTIONS = { startRenderingFromBottom: true, autoscrollToBottomThreshold: BOTTOM_THRESHOLD };
 
-type Props = Pick<FlashListProps<ThreadRow>, 'renderScrollComponent'> & {
-  rows: ThreadRow[];
-  query: PagedQuery<Message>;
-  canReply: boolean;
-};
+type Props = { rows: ThreadRow[]; query: PagedQuery<Message>; canReply: boolean };
 
 function isNearBottom({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
   return contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + BOTTOM_THRESHOLD);
 }
 
-export function MessageList({ rows, query, canReply, renderScrollComponent }: Props): ReactElement {
+export function MessageList({ rows, query, canReply }: Props): ReactElement {
   const styles = useStyles(buildStyles);
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const [isAtBottom, setIsAtBottom] = useState(true);
@@ -35,6 +31,11 @@ export function MessageList({ rows, query, canReply, renderScrollComponent }: Pr
   useEffect(() => {
     if (lastQueuedKey) listRef.current?.scrollToEnd();
   }, [lastQueuedKey]);
+
+  // The keyboard and the reply bar shrink the list, which would hide its last rows.
+  function keepBottomInView(): void {
+    if (isAtBottom) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
 
   async function loadOlderPage(): Promise<void> {
     if (!query.hasNextPage || query.isFetchingNextPage) return;
@@ -54,14 +55,13 @@ export function MessageList({ rows, query, canReply, renderScrollComponent }: Pr
   );
 
   return (
-    <View style={styles.container}>
+    <View onLayout={keepBottomInView} style={styles.container}>
       <FlashList
         ref={listRef}
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => ('entry' in row ? row.entry.kind : row.message.kind)}
         renderItem={({ item: { key, ...rowProps } }) => <MessageRow {...rowProps} canReply={canReply} />}
-        renderScrollComponent={renderScrollComponent}
         maintainVisibleContentPosition={SCROLL_POSITION_OPTIONS}
         onStartReached={() => void loadOlderPage()}
         onStartReachedThreshold={0.5}

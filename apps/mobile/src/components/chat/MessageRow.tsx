@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDayLabel } from '../../lib/chat/chatFormatting';
 import type { RowContent } from '../../lib/chat/threadRows';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -10,12 +9,12 @@ import { UnsentMessage } from './UnsentMessage';
 type Props = RowContent & { canReply: boolean };
 
 /** Every prop is a primitive or keeps its identity, so a new message renders no other row. */
-export const MessageRow = memo(function MessageRow({ time, startsDay, canReply, ...content }: Props): ReactElement {
+export const MessageRow = memo(function MessageRow({ dayLabel, canReply, ...content }: Props): ReactElement {
   return (
     <View style={styles.row}>
-      {startsDay && (
+      {dayLabel !== null && (
         <AppText role="heading" size="caption" weight="medium" color="secondaryText" isCentered style={styles.day}>
-          {formatDayLabel(time)}
+          {dayLabel}
         </AppText>
       )}
       {'entry' in content ? <UnsentMessage entry={content.entry} /> : <ChatMessage {...content} canReply={canReply} />}

@@ -1,4 +1,4 @@
-import { formatMessagePreview, joinDetails, type MessageKind, type MessageReference } from '@tiebeam/contracts';
+import { formatMessagePreview, type MessageKind, type MessageReference } from '@tiebeam/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -21,7 +21,7 @@ type Props = {
 /** A link to a shared post or project. */
 export function SharedItemCard({ kind, refId, preview, isOwn, onLongPress }: Props): ReactElement {
   const navigation = useStackNavigation();
-  const subtitle = preview && joinDetails([kind === 'sharedPost' ? 'Post' : 'Project', preview.subtitle]);
+  const subtitle = preview?.subtitle;
 
   function openItem(): void {
     if (kind === 'sharedPost') navigation.navigate('Post', { postId: refId });
@@ -39,9 +39,11 @@ export function SharedItemCard({ kind, refId, preview, isOwn, onLongPress }: Pro
         <AppText weight="semibold" color={isOwn ? 'onPrimary' : 'text'} numberOfLines={2}>
           {preview.title}
         </AppText>
-        <AppText size="small" color={isOwn ? 'onPrimary' : 'secondaryText'} numberOfLines={2}>
-          {subtitle}
-        </AppText>
+        {subtitle ? (
+          <AppText size="small" color={isOwn ? 'onPrimary' : 'secondaryText'} numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        ) : null}
       </View>
     </PressableArea>
   );

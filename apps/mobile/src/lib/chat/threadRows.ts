@@ -1,16 +1,19 @@
 import type { Conversation, Message } from '@tiebeam/contracts';
 import type { OutboxEntry } from '../../types/outbox';
+import { formatDayLabel } from './chatFormatting';
 import { findParticipant, isReadByAll } from './conversations';
 
 type StoredMessageContent = { message: Message; isRead: boolean; showsSenderName: boolean };
 
-export type RowContent = (StoredMessageContent | { entry: OutboxEntry }) & { time: string; startsDay: boolean };
+/** `dayLabel` is null unless the row is the first of its day. */
+export type RowContent = (StoredMessageContent | { entry: OutboxEntry }) & { dayLabel: string | null };
 
 /** `key` stays the same when an outbox entry becomes a message. */
 export type ThreadRow = RowContent & { key: string };
 
-function isDifferentDay(previousTime: string | undefined, time: string): boolean {
-  return !previousTime || new Date(previousTime).toDateString() !== new Date(time).toDateString();
+function buildDayLabel(previousTime: string | undefined, time: string): string | null {
+  const isSameDay = previousTime && new Date(previousTime).toDateString() === new Date(time).toDateString();
+  return isSameDay ? null : formatDayLabel(time);
 }
 
 /** Returns the rows of a chat, oldest first: the server's `messages`, given newest first, then the unsent `entries`. */
@@ -25,14 +28,13 @@ export function buildThreadRows(
   const visibleMessages = messages.filter((message) => message.sequence > joinedSequence).reverse();
 
   const rows = visibleMessages.map((message, index): ThreadRow => {
-    const previousMessage: Message | undefined = visibleMessages[index - 1];
+    const previousMessage = visibleMessages[index - 1];
     const isOwn = message.senderId === ownUserId;
-    const startsDay = isDifferentDay(previousMessage?.createdAt, message.createdAt);
-    const hasNewSender = startsDay || previousMessage?.senderId !== message.senderId;
+    const dayLabel = buildDayLabel(previousMessage?.createdAt, message.createdAt);
+    const hasNewSender = dayLabel !== null || previousMessage?.senderId !== message.senderId;
     return {
       key: isOwn ? `own:${message.clientId}` : message.id,
-      time: message.createdAt,
-      startsDay,
+      dayLabel,
       message,
       isRead: isOwn && isReadByAll(conversation, message),
       showsSenderName: conversation.kind === 'group' && !isOwn && hasNewSender,
@@ -41,10 +43,12 @@ export function buildThreadRows(
 
   // After a lost `ack`, the history can hold a message that the outbox holds too.
   const messageKeys = new Set(rows.map((row) => row.key));
+  let previousTime = visibleMessages.at(-1)?.createdAt;
   for (const entry of entries) {
     const key = `own:${entry.clientId}`;
     if (entry.conversationId !== conversation.id || messageKeys.has(key)) continue;
-    rows.push({ key, time: entry.queuedAt, startsDay: isDifferentDay(rows.at(-1)?.time, entry.queuedAt), entry });
+    rows.push({ key, dayLabel: buildDayLabel(previousTime, entry.queuedAt), entry });
+    previousTime = entry.queuedAt;
   }
   return rows;
 }
