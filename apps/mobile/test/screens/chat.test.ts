@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { ChatBubble } from '../../src/components/chat/ChatBubble';
@@ -13,6 +14,7 @@ import {
 } from '../support/chat';
 import { setAppState, setOnline } from '../support/device';
 import { enterText, openTab, pressAlertButton, pressButton } from '../support/interactions';
+import { createTestUser } from '../support/server';
 
 // Records each render of a bubble, and changes nothing else.
 jest.mock('../../src/components/chat/ChatBubble', () => {
@@ -47,6 +49,23 @@ describe('conversation list', () => {
 });
 
 describe('chat', () => {
+  it('starts a direct chat with a person found by name', async () => {
+    const [user, peer] = await Promise.all([
+      createTestUser(),
+      createTestUser({ displayName: `Builder ${randomUUID()}` }),
+    ]);
+    await launchSignedIn(user, 'Chats');
+    await pressButton('New chat');
+    await enterText('Search people', peer.displayName);
+    await pressButton(peer.displayName);
+
+    await typeAndSend('Are you free on Friday?');
+    await screen.findByLabelText(/^Sent,/);
+
+    const { data } = await peer.api.get('/conversations');
+    expect(data.items).toMatchObject([{ lastMessage: { body: 'Are you free on Friday?' } }]);
+  });
+
   it('shows that the other user is typing', async () => {
     const { peerClient } = await openDirectChat();
 
