@@ -82,6 +82,16 @@ describe('Files tab', () => {
     await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(2));
   });
 
+  it('lets a member share a file', async () => {
+    const chapter = await createTestChapter();
+    await createTestFile(chapter, 'plan.pdf');
+    await openChapterTab(await createTestMember(chapter), 'Files');
+
+    await pressButton('Share plan.pdf');
+
+    await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/plan\.pdf$/)));
+  });
+
   it('opens a superseded revision only after a warning', async () => {
     const chapter = await createTestChapter();
     await createTestFile(chapter, 'A.pdf');

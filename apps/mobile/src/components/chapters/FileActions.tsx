@@ -5,10 +5,10 @@ import { confirmDestructiveAction } from '../../lib/dialogs';
 import { useOverlay, type MenuItem } from '../../state/OverlayContext';
 import { IconButton } from '../IconButton';
 
-type Props = { file: ChapterFile };
+type Props = { file: ChapterFile; canManage: boolean; onShare(): void };
 
-/** An admin's menu for a file. */
-export function FileActions({ file }: Props): ReactElement {
+/** A Share button for a member, or a menu for an admin. */
+export function FileActions({ file, canManage, onShare }: Props): ReactElement {
   const { showMenu } = useOverlay();
   const pickFile = usePickChapterFile();
   const deleteFile = useDeleteChapterFile(file.chapterId);
@@ -24,6 +24,7 @@ export function FileActions({ file }: Props): ReactElement {
   }
 
   const items: MenuItem[] = [
+    { label: 'Share', icon: 'share-outline', onPress: onShare },
     {
       label: 'Upload new revision',
       icon: 'cloud-upload-outline',
@@ -32,6 +33,8 @@ export function FileActions({ file }: Props): ReactElement {
     { label: 'Delete file', icon: 'trash-outline', isDestructive: true, onPress: confirmDeletion },
   ];
 
+  if (!canManage)
+    return <IconButton icon="share-outline" label={`Share ${file.name}`} color="link" onPress={onShare} />;
   return (
     <IconButton
       icon="ellipsis-horizontal"

@@ -20,7 +20,11 @@ export function FileCard({ file, canManage }: Props): ReactElement {
 
   return (
     <Panel style={cardStyles.card}>
-      <RevisionRow file={file} newestRevision={file.revision} accessory={canManage && <FileActions file={file} />} />
+      <RevisionRow
+        file={file}
+        newestRevision={file.revision}
+        renderActions={(shareFile) => <FileActions file={file} canManage={canManage} onShare={shareFile} />}
+      />
       {previousRevisions.length > 0 && (
         <PressableArea
           aria-expanded={isExpanded}

@@ -12,12 +12,12 @@ import { PressableArea } from '../PressableArea';
 import { ProgressBar } from '../ProgressBar';
 import { cardStyles } from './cardStyles';
 
-type Props = { file: FileRevision; newestRevision: number; accessory?: ReactNode };
+type Props = { file: FileRevision; newestRevision: number; renderActions?(shareFile: () => void): ReactNode };
 
-export function RevisionRow({ file, newestRevision, accessory }: Props): ReactElement {
+export function RevisionRow({ file, newestRevision, renderActions }: Props): ReactElement {
   const { name, revision, isSuperseded } = file;
   const styles = useStyles(buildStyles);
-  const { openFile, progress, isAvailableOffline } = useRemoteFile({
+  const { openFile, shareFile, progress, isAvailableOffline } = useRemoteFile({
     path: buildMediaPath(file.storageKey),
     fileName: name,
   });
@@ -65,7 +65,7 @@ export function RevisionRow({ file, newestRevision, accessory }: Props): ReactEl
           {progress !== null && <ProgressBar label={`Downloading ${name}`} progress={progress} />}
         </View>
       </PressableArea>
-      {accessory}
+      {renderActions?.(shareFile)}
     </View>
   );
 }
