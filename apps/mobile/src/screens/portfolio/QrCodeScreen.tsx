@@ -7,6 +7,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
 import { BusinessCard } from '../../components/card/BusinessCard';
+import { ScanCodeButton } from '../../components/people/ScanCodeButton';
 import { PressableArea } from '../../components/PressableArea';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StackScreenLayout } from '../../components/StackScreenLayout';
@@ -35,7 +36,7 @@ export function QrCodeScreen(): ReactElement {
   }
 
   return (
-    <StackScreenLayout title="My QR code">
+    <StackScreenLayout title="My QR code" actions={<ScanCodeButton />}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.controls}>
           <SegmentedControl label="Code" options={CODE_OPTIONS} value={codeKind} onChange={setCodeKind} />

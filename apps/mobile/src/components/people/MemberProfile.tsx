@@ -1,0 +1,44 @@
+import { isFullProfile } from '@tiebeam/contracts';
+import type { ReactElement } from 'react';
+import { useProfile } from '../../hooks/useProfiles';
+import { getVisibleData } from '../../lib/queryData';
+import { useSession } from '../../state/SessionContext';
+import { EmptyListView } from '../EmptyListView';
+import { OwnProfileActions } from '../profile/OwnProfileActions';
+import { ProfileView } from '../profile/ProfileView';
+import { QueryStatusView } from '../QueryStatusView';
+import { StackScreenLayout } from '../StackScreenLayout';
+import { MemberActions } from './MemberActions';
+import { PrivateProfileView } from './PrivateProfileView';
+import { ProfileMenuButton } from './ProfileMenuButton';
+
+type Props = { userId: string };
+
+/** The whole screen of any member's profile, the user's own included. */
+export function MemberProfile({ userId }: Props): ReactElement {
+  const isOwnProfile = useSession().userId === userId;
+  const profileQuery = useProfile(userId);
+  const profile = getVisibleData(profileQuery);
+
+  if (!profile) {
+    return (
+      <StackScreenLayout title="Profile">
+        <QueryStatusView query={profileQuery} />
+      </StackScreenLayout>
+    );
+  }
+  return (
+    <StackScreenLayout title={`@${profile.handle}`} actions={<ProfileMenuButton user={profile} />}>
+      {isFullProfile(profile) ? (
+        <ProfileView
+          profile={profile}
+          actions={isOwnProfile ? <OwnProfileActions /> : <MemberActions profile={profile} />}
+          emptyPortfolioView={<EmptyListView icon="images-outline" title="No projects yet" />}
+          onRefresh={profileQuery.refetch}
+        />
+      ) : (
+        <PrivateProfileView profile={profile} />
+      )}
+    </StackScreenLayout>
+  );
+}

@@ -1,0 +1,99 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import {
+  countCharacters,
+  joinDetails,
+  LIMITS,
+  recommendationInputSchema,
+  RELATIONSHIP_LABELS,
+  relationshipSchema,
+  type Recommendation,
+  type RecommendationInput,
+  type UserSummary,
+} from '@tiebeam/contracts';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { useSaveRecommendation } from '../../hooks/useRecommendations';
+import { bindInput } from '../../hooks/useSubmitForm';
+import { useOverlay } from '../../state/OverlayContext';
+import { spacing } from '../../theme';
+import { ActionButton } from '../ActionButton';
+import { AppText } from '../AppText';
+import { ErrorNotice } from '../ErrorNotice';
+import { FormInput } from '../FormInput';
+import { IconButton } from '../IconButton';
+import { ModalSheet } from '../ModalSheet';
+import { PillGroup } from '../PillGroup';
+
+const RELATIONSHIP_OPTIONS = relationshipSchema.options.map((value) => ({ value, label: RELATIONSHIP_LABELS[value] }));
+
+function formatLengthHint(text: string): string {
+  const characterCount = countCharacters(text.trim());
+  if (characterCount < LIMITS.minRecommendationLength) {
+    return `${characterCount} of at least ${LIMITS.minRecommendationLength} characters`;
+  }
+  return `${characterCount.toLocaleString('en-US')} / ${LIMITS.maxRecommendationLength.toLocaleString('en-US')}`;
+}
+
+/** Edits `recommendation`, or writes a new one when it is null. */
+type Props = { subject: UserSummary; recommendation: Recommendation | null; onClose(): void };
+
+export function RecommendSheet({ subject, recommendation, onClose }: Props): ReactElement {
+  const { showToast } = useOverlay();
+  const saveRecommendation = useSaveRecommendation(subject.userId, recommendation?.id);
+  const { form, values, submit, isSubmitting, errorMessage, hasDraft } = useDraftForm<RecommendationInput>({
+    draftName: `recommendation:${subject.userId}`,
+    initialValues: { text: recommendation?.text ?? '', relationship: recommendation?.relationship ?? 'workedTogether' },
+    async onSubmit(submittedValues) {
+      await saveRecommendation.mutateAsync(recommendationInputSchema.parse(submittedValues));
+      showToast('Recommendation saved');
+      onClose();
+    },
+  });
+
+  return (
+    <ModalSheet onClose={onClose}>
+      <View style={styles.titleRow}>
+        <AppText role="heading" size="heading" weight="semibold" numberOfLines={2} style={styles.title}>
+          {recommendation ? 'Edit your recommendation' : `Recommend ${subject.displayName}`}
+        </AppText>
+        <IconButton icon="close" label="Close" color="secondaryText" onPress={onClose} />
+      </View>
+      <View style={styles.fields}>
+        <View>
+          <AppText size="small" weight="medium">
+            Your relationship to them
+          </AppText>
+          <form.Field name="relationship">
+            {(field) => (
+              <PillGroup label="Relationship" options={RELATIONSHIP_OPTIONS} value={field.state.value} onChange={field.handleChange} />
+            )}
+          </form.Field>
+        </View>
+        <form.Field name="text">
+          {(field) => (
+            <FormInput
+              label="Your recommendation"
+              {...bindInput(field)}
+              InputComponent={BottomSheetTextInput}
+              multiline
+              placeholder="What did you build together, and what stood out?"
+              hint={joinDetails([formatLengthHint(values.text), hasDraft ? 'Draft saved' : null])}
+              style={styles.input}
+            />
+          )}
+        </form.Field>
+        <ErrorNotice message={errorMessage} />
+        <ActionButton label={recommendation ? 'Save changes' : 'Submit'} isBusy={isSubmitting} onPress={submit} />
+      </View>
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  title: { flex: 1 },
+  fields: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  // Long text scrolls inside the input, which keeps the submit button above the keyboard.
+  input: { maxHeight: 160 },
+});

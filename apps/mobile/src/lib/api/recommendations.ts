@@ -1,0 +1,41 @@
+import type {
+  AuthoredRecommendation,
+  NewRecommendation,
+  Page,
+  Recommendation,
+  RecommendationInput,
+} from '@tiebeam/contracts';
+import type { Cursor } from '../queryData';
+import type { ApiClient } from './client';
+
+export async function fetchRecommendationPage(
+  api: ApiClient,
+  subjectId: string,
+  cursor: Cursor,
+): Promise<Page<Recommendation>> {
+  return (await api.get<Page<Recommendation>>(`/profiles/${subjectId}/recommendations`, { params: { cursor } })).data;
+}
+
+export async function fetchAuthoredRecommendation(api: ApiClient, subjectId: string): Promise<Recommendation | null> {
+  return (await api.get<AuthoredRecommendation>(`/profiles/${subjectId}/recommendations/authored`)).data.recommendation;
+}
+
+export async function createRecommendation(api: ApiClient, input: NewRecommendation): Promise<Recommendation> {
+  return (await api.post<Recommendation>('/recommendations', input)).data;
+}
+
+export async function updateRecommendation(
+  api: ApiClient,
+  recommendationId: string,
+  input: RecommendationInput,
+): Promise<Recommendation> {
+  return (await api.put<Recommendation>(`/recommendations/${recommendationId}`, input)).data;
+}
+
+export async function saveRecommendationHidden(api: ApiClient, recommendationId: string, hidden: boolean): Promise<void> {
+  await api.put(`/recommendations/${recommendationId}/hidden`, { hidden });
+}
+
+export async function deleteRecommendation(api: ApiClient, recommendationId: string): Promise<void> {
+  await api.delete(`/recommendations/${recommendationId}`);
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { MemberProfile } from '../../components/people/MemberProfile';
+import type { ScreenProps } from '../../types/navigation';
+
+export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactElement {
+  return <MemberProfile key={route.params.userId} userId={route.params.userId} />;
+}
