@@ -48,13 +48,16 @@ export async function listFollows(
   page: PageQuery<string>,
 ): Promise<FollowRow[]> {
   const { ownerColumn, personColumn } = LIST_COLUMNS[kind];
+  // OFFSET 0 makes the planner read the follows in order and stop at a full page, instead of sorting all matches.
   const { rows } = await client.query<FollowRow>(
     `SELECT follow_id AS "followId", ${buildPersonJson('$2')} AS person
-     FROM follows
-     JOIN profiles ON profiles.user_id = ${personColumn}
-     WHERE ${ownerColumn} = $1
-       AND ($4::bigint IS NULL OR follow_id < $4)
-       AND ${buildSearchMatchCondition('$3::text[]', '$2')}
+     FROM follows, LATERAL (
+       SELECT *
+       FROM profiles
+       WHERE user_id = follows.${personColumn} AND ${buildSearchMatchCondition('$3::text[]', '$2')}
+       OFFSET 0
+     ) AS profiles
+     WHERE ${ownerColumn} = $1 AND ($4::bigint IS NULL OR follow_id < $4)
      ORDER BY follow_id DESC
      LIMIT $5`,
     [ownerId, viewerId, terms.map(buildSubstringPattern), page.cursor, page.limit + 1],

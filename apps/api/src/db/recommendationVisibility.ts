@@ -14,14 +14,13 @@ export function buildHiddenBySubjectCondition(recommendationAlias: string): stri
  * A block between author and subject removes it for every viewer, because the subject can no longer hide it.
  */
 export function buildRecommendationAccessCondition(recommendationAlias: string, viewerId: string): string {
-  return `EXISTS (
-    SELECT
-    FROM profiles AS author_profile, profiles AS subject_profile
-    WHERE author_profile.user_id = ${recommendationAlias}.author_id
-      AND subject_profile.user_id = ${recommendationAlias}.subject_id
-      AND ${buildProfileAccessCondition('subject_profile', viewerId)}
-      AND NOT ${buildProfileHiddenCondition('author_profile', viewerId)}
-      AND NOT ${buildBlockCondition('author_profile.user_id', 'subject_profile.user_id')}
-      AND (subject_profile.user_id = ${viewerId} OR NOT ${buildHiddenBySubjectCondition(recommendationAlias)})
+  const authorId = `${recommendationAlias}.author_id`;
+  const subjectId = `${recommendationAlias}.subject_id`;
+  // Scalar subqueries, because the planner can turn EXISTS into a join that scans every profile.
+  return `(
+    (SELECT ${buildProfileAccessCondition('subject', viewerId)} FROM profiles AS subject WHERE user_id = ${subjectId})
+    AND NOT (SELECT ${buildProfileHiddenCondition('author', viewerId)} FROM profiles AS author WHERE user_id = ${authorId})
+    AND NOT ${buildBlockCondition(authorId, subjectId)}
+    AND (${subjectId} = ${viewerId} OR NOT ${buildHiddenBySubjectCondition(recommendationAlias)})
   )`;
 }

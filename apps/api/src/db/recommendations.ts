@@ -5,10 +5,10 @@ import { buildHiddenBySubjectCondition, buildRecommendationAccessCondition } fro
 import { buildUserSummaryJson } from './userSummaries';
 
 const SELECT_RECOMMENDATIONS = `
-  SELECT id, author_id AS "authorId", subject_id AS "subjectId", ${buildUserSummaryJson('author')} AS author,
-    text, relationship, ${buildHiddenBySubjectCondition('recommendations')} AS hidden, recommendations.created_at AS "createdAt"
-  FROM recommendations
-  JOIN profiles AS author ON author.user_id = author_id`;
+  SELECT id, author_id AS "authorId", subject_id AS "subjectId", text, relationship, created_at AS "createdAt",
+    (SELECT ${buildUserSummaryJson('profiles')} FROM profiles WHERE user_id = author_id) AS author,
+    ${buildHiddenBySubjectCondition('recommendations')} AS hidden
+  FROM recommendations`;
 
 const LIST_RECOMMENDATIONS = `
   ${SELECT_RECOMMENDATIONS}

@@ -52,7 +52,10 @@ describe('PUT /follows/:userId', () => {
     const followers = await Promise.all([1, 2, 3, 4, 5].map(() => createTestUser(server)));
 
     await Promise.all(
-      followers.flatMap((follower) => [follower.client.put(`/follows/${blocker.id}`), blocker.client.put(`/blocks/${follower.id}`)]),
+      followers.flatMap((follower) => [
+        follower.client.put(`/follows/${blocker.id}`),
+        blocker.client.put(`/blocks/${follower.id}`),
+      ]),
     );
 
     assert.equal((await blocker.client.get('/me')).body.profile.followerCount, 0);

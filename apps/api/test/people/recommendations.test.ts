@@ -83,7 +83,10 @@ describe('GET /profiles/:userId/recommendations', () => {
 
     const recommendations = await listRecommendations(viewer, subject);
 
-    assert.deepEqual(recommendations.map(({ authorId }) => authorId), [viewer.id, author.id]);
+    assert.deepEqual(
+      recommendations.map(({ authorId }) => authorId),
+      [viewer.id, author.id],
+    );
   });
 
   it('is empty for a private profile', async () => {
@@ -120,7 +123,10 @@ describe('PUT and DELETE /recommendations/:id', () => {
     const { author, subject, viewer, path } = await createRecommendation();
     const text = 'On time and under the budget.';
 
-    await author.client.put(path).send({ ...INPUT, text }).expect(200);
+    await author.client
+      .put(path)
+      .send({ ...INPUT, text })
+      .expect(200);
 
     assert.equal((await listRecommendations(viewer, subject))[0].text, text);
   });

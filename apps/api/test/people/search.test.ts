@@ -7,8 +7,14 @@ import { createTestUser, generateHandle, putProfile } from '../support/users';
 
 const server = await startTestServer();
 
+/** Search scans the most recent user ids, so after this gap it finds existing profiles only through its indexes. */
+async function skipUserIds() {
+  await server.context.pool.query(`SELECT setval('users_id_seq', nextval('users_id_seq') + 10000)`);
+}
+
 async function isFound(profileFields: object, filter: object) {
   const member = await createTestUser(server, { handle: generateHandle(), ...profileFields });
+  await skipUserIds();
   return (await listUserIds(await createTestUser(server), '/profiles', filter)).includes(member.id);
 }
 
@@ -79,7 +85,13 @@ describe('GET /profiles matching', () => {
     assert.deepEqual(await listUserIds(member, '/profiles', { query: displayName }), [member.id]);
   });
 
-  for (const queryString of ['query=%00', 'query=a&query=b', `query=${'a'.repeat(101)}`, 'profession=chef', 'cursor=LTE']) {
+  for (const queryString of [
+    'query=%00',
+    'query=a&query=b',
+    `query=${'a'.repeat(101)}`,
+    'profession=chef',
+    'cursor=LTE',
+  ]) {
     it(`returns 422 for ?${queryString.slice(0, 20)}`, async () => {
       const viewer = await createTestUser(server);
 
@@ -89,6 +101,17 @@ describe('GET /profiles matching', () => {
 });
 
 describe('GET /profiles order', () => {
+  it('pages from recent profiles into older ones', async () => {
+    const location = generateSearchWord();
+    const olderMember = await createTestUser(server, { location });
+    await skipUserIds();
+    const recentMember = await createTestUser(server, { location });
+
+    const userIds = await listUserIds(recentMember, '/profiles', { query: location, limit: 1 });
+
+    assert.deepEqual(userIds, [recentMember.id, olderMember.id]);
+  });
+
   for (const limit of [1, 20]) {
     it(`ranks handle, followee, name prefix, then other matches, in pages of ${limit}`, async () => {
       const query = generateSearchWord();
@@ -109,7 +132,12 @@ describe('GET /profiles order', () => {
 describe('GET /profiles privacy', () => {
   const privateFields = { displayName: 'Ana Díaz', profession: 'engineer', location: 'Málaga', isPublic: false };
 
-  for (const filter of [{ query: 'malaga' }, { query: 'diaz engineer' }, { profession: 'engineer' }, { query: 'diaz', profession: 'engineer' }]) {
+  for (const filter of [
+    { query: 'malaga' },
+    { query: 'diaz engineer' },
+    { profession: 'engineer' },
+    { query: 'diaz', profession: 'engineer' },
+  ]) {
     it(`does not match a private profile by ${JSON.stringify(filter)}`, async () => {
       assert.equal(await isFound(privateFields, filter), false);
     });

@@ -47,7 +47,9 @@ describe('GET /profiles/suggested', () => {
     await createTestUser(server);
     await createTestUser(server, { profession: 'contractor' });
 
-    const people = await listAllItems(await createTestUser(server), '/profiles/suggested', { profession: 'contractor' });
+    const people = await listAllItems(await createTestUser(server), '/profiles/suggested', {
+      profession: 'contractor',
+    });
 
     assert.deepEqual(new Set(people.map((person) => person.profession)), new Set(['contractor']));
   });

@@ -12,7 +12,10 @@ export async function listAllItems<Item = Person>(viewer: TestUser, path: string
   const items: Item[] = [];
   let cursor: string | undefined;
   do {
-    const { body } = await viewer.client.get(path).query({ ...query, cursor }).expect(200);
+    const { body } = await viewer.client
+      .get(path)
+      .query({ ...query, cursor })
+      .expect(200);
     items.push(...body.items);
     cursor = body.nextCursor;
   } while (cursor);

@@ -1,5 +1,11 @@
 import { useMutation, useMutationState, useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { isFullProfile, type FollowStatus, type Person, type Profile, type RestrictedProfile } from '@tiebeam/contracts';
+import {
+  isFullProfile,
+  type FollowStatus,
+  type Person,
+  type Profile,
+  type RestrictedProfile,
+} from '@tiebeam/contracts';
 import { fetchFollowStatus, saveFollowStatus } from '../lib/api/people';
 import { mapPagedItems, type PagedData } from '../lib/queryData';
 import { peopleKeys } from '../lib/queryKeys/people';

@@ -21,7 +21,8 @@ export function useDiscoverPeople(filter: PeopleFilter): PagedQuery<Person | Sug
   const { api } = useSession();
   return usePagedQuery<Person>(
     peopleKeys.getDiscoverKey(filter),
-    (cursor) => (filter.query ? searchPeople(api, filter, cursor) : fetchSuggestionPage(api, filter.profession, cursor)),
+    (cursor) =>
+      filter.query ? searchPeople(api, filter, cursor) : fetchSuggestionPage(api, filter.profession, cursor),
     useSearchOptions(filter.query),
   );
 }

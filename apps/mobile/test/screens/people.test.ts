@@ -88,7 +88,12 @@ describe('Profile', () => {
 
   it('dials the phone number on the business card', async () => {
     const member = await createTestUser();
-    await member.api.put('/me/card', { template: 1, accentHex: '#1D5AA3', shownFields: ['phone'], phone: '+1 503 555' });
+    await member.api.put('/me/card', {
+      template: 1,
+      accentHex: '#1D5AA3',
+      shownFields: ['phone'],
+      phone: '+1 503 555',
+    });
     jest.mocked(Linking.openURL).mockResolvedValueOnce(true);
     await launchOnProfile(await createTestUser(), member);
     await pressButton('Card');

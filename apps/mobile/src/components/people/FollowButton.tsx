@@ -23,13 +23,28 @@ export function FollowButton({ person, isCompact, style }: Props): ReactElement 
 
   if (!isCompact) {
     return (
-      <ActionButton label={actionLabel} variant={isFollowing ? 'outlined' : 'primary'} onPress={toggleFollow} style={style} />
+      <ActionButton
+        label={actionLabel}
+        variant={isFollowing ? 'outlined' : 'primary'}
+        onPress={toggleFollow}
+        style={style}
+      />
     );
   }
   return (
-    <PressableArea aria-label={`${actionLabel} ${person.displayName}`} onPress={toggleFollow} style={[styles.target, style]}>
+    <PressableArea
+      aria-label={`${actionLabel} ${person.displayName}`}
+      onPress={toggleFollow}
+      style={[styles.target, style]}
+    >
       <View style={[styles.compactButton, isFollowing && styles.outlined]}>
-        <AppText size="small" weight="semibold" color={isFollowing ? 'link' : 'onPrimary'} isCentered maxFontSizeMultiplier={1.3}>
+        <AppText
+          size="small"
+          weight="semibold"
+          color={isFollowing ? 'link' : 'onPrimary'}
+          isCentered
+          maxFontSizeMultiplier={1.3}
+        >
           {isFollowing ? 'Following' : 'Follow'}
         </AppText>
       </View>

@@ -45,12 +45,23 @@ export function MemberActions({ profile }: Props): ReactElement {
             <BusinessCard card={profile.card} />
           </View>
           {contactLinks.map((link) => (
-            <ActionItem key={link.label} icon={link.icon} label={link.text} detail={link.label} onPress={() => openLink(link)} />
+            <ActionItem
+              key={link.label}
+              icon={link.icon}
+              label={link.text}
+              detail={link.label}
+              onPress={() => openLink(link)}
+            />
           ))}
         </ModalSheet>
       )}
       {openSheet === 'recommend' && (
-        <RecommendSheet key={recommendation?.id} subject={profile} recommendation={recommendation} onClose={closeSheet} />
+        <RecommendSheet
+          key={recommendation?.id}
+          subject={profile}
+          recommendation={recommendation}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

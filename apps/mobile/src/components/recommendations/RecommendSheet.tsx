@@ -66,7 +66,12 @@ export function RecommendSheet({ subject, recommendation, onClose }: Props): Rea
           </AppText>
           <form.Field name="relationship">
             {(field) => (
-              <PillGroup label="Relationship" options={RELATIONSHIP_OPTIONS} value={field.state.value} onChange={field.handleChange} />
+              <PillGroup
+                label="Relationship"
+                options={RELATIONSHIP_OPTIONS}
+                value={field.state.value}
+                onChange={field.handleChange}
+              />
             )}
           </form.Field>
         </View>

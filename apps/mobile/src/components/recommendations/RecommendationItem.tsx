@@ -50,7 +50,9 @@ export function RecommendationItem({ recommendation, subject }: Props): ReactEle
           </View>
         )}
       </View>
-      {isEditing && <RecommendSheet subject={subject} recommendation={recommendation} onClose={() => setIsEditing(false)} />}
+      {isEditing && (
+        <RecommendSheet subject={subject} recommendation={recommendation} onClose={() => setIsEditing(false)} />
+      )}
     </View>
   );
 }

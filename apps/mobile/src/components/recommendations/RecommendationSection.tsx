@@ -21,8 +21,12 @@ function RecommendationList({ subject }: Props): ReactElement {
   if (!pages) return <QueryStatusView query={pagesQuery} />;
 
   // The user's own comes first, so that they can edit or delete it even when it is hidden or on a later page.
-  const otherRecommendations = pages.flatMap((page) => page.items).filter(({ id }) => id !== authoredRecommendation?.id);
-  const recommendations = authoredRecommendation ? [authoredRecommendation, ...otherRecommendations] : otherRecommendations;
+  const otherRecommendations = pages
+    .flatMap((page) => page.items)
+    .filter(({ id }) => id !== authoredRecommendation?.id);
+  const recommendations = authoredRecommendation
+    ? [authoredRecommendation, ...otherRecommendations]
+    : otherRecommendations;
 
   if (recommendations.length === 0) {
     return (

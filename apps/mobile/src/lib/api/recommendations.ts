@@ -32,7 +32,11 @@ export async function updateRecommendation(
   return (await api.put<Recommendation>(`/recommendations/${recommendationId}`, input)).data;
 }
 
-export async function saveRecommendationHidden(api: ApiClient, recommendationId: string, hidden: boolean): Promise<void> {
+export async function saveRecommendationHidden(
+  api: ApiClient,
+  recommendationId: string,
+  hidden: boolean,
+): Promise<void> {
   await api.put(`/recommendations/${recommendationId}/hidden`, { hidden });
 }
 
