@@ -27,6 +27,14 @@ describe('PUT /follows/:userId', () => {
     assert.deepEqual(await listOwnFollowerIds(followee), [follower.id]);
   });
 
+  it('adds the follow to the followee’s activity', async () => {
+    const followee = await createTestUser(server);
+
+    await createFollower(followee);
+
+    assert.equal((await followee.client.get('/me/activity')).body.items[0].kind, 'follow');
+  });
+
   it('returns 422 for the caller’s own id', async () => {
     const user = await createTestUser(server);
 

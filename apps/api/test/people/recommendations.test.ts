@@ -46,6 +46,12 @@ describe('POST /recommendations', () => {
     });
   }
 
+  it('adds the recommendation to the subject’s activity', async () => {
+    const { subject } = await createRecommendation();
+
+    assert.equal((await subject.client.get('/me/activity')).body.items[0].kind, 'recommendation');
+  });
+
   it('returns 422 for the author’s own profile', async () => {
     const author = await createTestUser(server);
 

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { LIMITS } from '@tiebeam/contracts';
 import { launchSignedIn } from '../support/app';
 import { setOnline } from '../support/device';
 import { enterText, pressAlertButton, pressButton } from '../support/interactions';
@@ -56,6 +57,18 @@ it('keeps the draft of an offline submission across a restart', async () => {
   await pressButton('Recommend');
 
   expect(await screen.findByDisplayValue(TEXT_OF_50_CHARACTERS)).toBeOnTheScreen();
+});
+
+it('loads a second page of recommendations', async () => {
+  const { subject } = await createRecommendation();
+  const authors = await Promise.all(Array.from({ length: LIMITS.defaultPageSize }, () => createTestUser()));
+  const input = { subjectId: subject.id, text: 'On time and under the budget.', relationship: 'client' };
+  await Promise.all(authors.map((author) => author.api.post('/recommendations', input)));
+  await launchSignedIn(subject, 'Profile');
+
+  await pressButton('Show more recommendations');
+
+  expect(await screen.findByText(TEXT_OF_50_CHARACTERS)).toBeOnTheScreen();
 });
 
 it('lets the author edit a recommendation', async () => {

@@ -7,7 +7,7 @@ import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 import { PressableArea } from '../PressableArea';
 
-const TILE_HEIGHT = 52;
+const TILE_SIZE = 52;
 
 export type TileAction = { label: string; icon: IconName; onPress(): void };
 
@@ -33,13 +33,13 @@ export function ActionTiles({ actions }: Props): ReactElement {
 }
 
 const buildStyles = defineStyles(({ colors }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginHorizontal: -spacing.xs },
-  action: { flexGrow: 1, minWidth: TILE_HEIGHT, gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.xs, marginHorizontal: -spacing.sm },
+  action: { flexGrow: 1, flexShrink: 1, minWidth: TILE_SIZE, alignItems: 'center', gap: spacing.xs },
   tile: {
-    height: TILE_HEIGHT,
+    width: TILE_SIZE,
+    height: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    marginHorizontal: spacing.xs,
     borderRadius: radius.lg,
     backgroundColor: colors.mutedSurface,
   },
