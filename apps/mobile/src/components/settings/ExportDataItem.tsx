@@ -3,7 +3,11 @@ import { useRemoteFile } from '../../hooks/useRemoteFile';
 import { ActionItem } from '../ActionItem';
 
 export function ExportDataItem(): ReactElement {
-  const { openFile, progress } = useRemoteFile({ path: '/me/export', fileName: 'tiebeam-export.zip', isMutable: true });
+  const { shareFile, progress } = useRemoteFile({
+    path: '/me/export',
+    fileName: 'tiebeam-export.zip',
+    isMutable: true,
+  });
   const isDownloading = progress !== null;
 
   return (
@@ -12,7 +16,7 @@ export function ExportDataItem(): ReactElement {
       label="Export my data"
       detail={isDownloading ? 'Downloading. Keep Tiebeam open.' : 'A zip of your work, messages and photos'}
       isBusy={isDownloading}
-      onPress={openFile}
+      onPress={shareFile}
     />
   );
 }
