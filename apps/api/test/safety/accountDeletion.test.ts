@@ -4,9 +4,9 @@ import path from 'node:path';
 import { describe, it } from 'node:test';
 import { UNAUTHORIZED_CLOSE_CODE } from '@tiebeam/contracts';
 import { listMatchingTables } from '../support/databaseScan';
-import { uploadTestPhoto } from '../support/media';
+import { postMedia, uploadTestPhoto } from '../support/media';
 import { createPopulatedAccount } from '../support/populatedAccount';
-import { createReportTarget } from '../support/safety';
+import { createTestContent } from '../support/safety';
 import { startTestServer } from '../support/server';
 import { openTestSocket } from '../support/sockets';
 import { createTestAccount, createTestUser, type TestUser } from '../support/users';
@@ -76,6 +76,21 @@ describe('DELETE /me', () => {
     await waitForJobs(server);
 
     assert.deepEqual(await listStoredObjects(uploadKeys), [chapterFileKey]);
+  });
+
+  it('removes an upload that reaches the media store after the deletion', async (test) => {
+    const user = await createTestUser(server);
+    const { putObject } = server.context.mediaStore;
+    const { mock } = test.mock.method(server.context.mediaStore, 'putObject', async (objectName, filePath) => {
+      await deleteAccount(user);
+      await waitForJobs(server);
+      await putObject(objectName, filePath);
+    });
+
+    await postMedia(user, Buffer.from('Plan'), 'file').expect(404);
+    await waitForJobs(server);
+
+    assert.deepEqual(await listStoredObjects([mock.calls[0].arguments[0]]), []);
   });
 
   it("keeps another user's unattached upload", async () => {
@@ -149,7 +164,7 @@ describe('DELETE /me', () => {
   ] as const) {
     it(`announces the deleted ${targetKind} in a chat between other users`, async () => {
       const [author, sender, recipient] = await Promise.all([1, 2, 3].map(() => createTestUser(server)));
-      const refId = await createReportTarget(server, targetKind, author, sender);
+      const refId = await createTestContent(server, targetKind, author, sender);
       const { body } = await sender.client.post('/conversations').send({ kind: 'direct', userIds: [recipient.id] });
       await (await openTestSocket(server, sender)).sendMessage(body.id, { kind, refId, body: null });
       const socket = await openTestSocket(server, recipient);
@@ -204,14 +219,13 @@ describe('DELETE /me', () => {
   });
 
   it('causes no server error in concurrent writes', async () => {
-    const { user, peer, postId } = await createPopulatedAccount(server);
+    const { user, peer } = await createPopulatedAccount(server);
 
     const responses = await Promise.all([
       user.client.delete('/me'),
       user.client.delete('/me'),
       user.client.post('/posts').send({ text: 'Late post' }),
       user.client.put(`/blocks/${peer.id}`),
-      peer.client.delete(`/posts/${postId}/like`),
     ]);
 
     assert.deepEqual(

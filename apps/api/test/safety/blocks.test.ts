@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { createTestProject } from '../support/projects';
 import { insertTestFollow } from '../support/relationships';
+import { createTestContent } from '../support/safety';
 import { startTestServer } from '../support/server';
+import { openTestSocket } from '../support/sockets';
 import { createTestUser, type TestUser } from '../support/users';
 
 const server = await startTestServer();
@@ -17,6 +20,19 @@ function putBlock(blocker: TestUser, blockedUser: { id: string }) {
 async function listBlockedIds(user: TestUser, query = {}) {
   const { body } = await user.client.get('/blocks').query(query).expect(200);
   return body.items.map((item) => item.userId);
+}
+
+async function requestContribution(owner: TestUser, contributor: TestUser): Promise<string> {
+  const { id } = await createTestProject(owner);
+  const fields = { userId: contributor.id, role: 'Engineer' };
+  return (await owner.client.post(`/projects/${id}/contributors`).send(fields).expect(201)).body.id;
+}
+
+async function listContributorStates(contributorIds: string[]) {
+  const { rows } = await server.context.pool.query('SELECT state FROM contributors WHERE id = ANY ($1)', [
+    contributorIds,
+  ]);
+  return rows.map((row) => row.state);
 }
 
 describe('PUT /blocks/:userId', () => {
@@ -47,6 +63,47 @@ describe('PUT /blocks/:userId', () => {
     await putBlock(blocker, blockedUser);
 
     assert.equal((await blocker.client.get('/me')).body.profile.followingCount, 1);
+  });
+
+  it('leaves no follow that was made concurrently', async () => {
+    const [blocker, blockedUser] = await createUserPair();
+
+    await Promise.all([blockedUser.client.put(`/follows/${blocker.id}`), putBlock(blocker, blockedUser)]);
+
+    assert.equal((await blocker.client.get('/me')).body.profile.followerCount, 0);
+  });
+
+  it('withdraws pending contributor requests in both directions', async () => {
+    const [blocker, blockedUser] = await createUserPair();
+    const requestIds = [
+      await requestContribution(blocker, blockedUser),
+      await requestContribution(blockedUser, blocker),
+    ];
+
+    await putBlock(blocker, blockedUser);
+
+    assert.deepEqual(await listContributorStates(requestIds), []);
+  });
+
+  it('keeps a confirmed contribution', async () => {
+    const [blocker, blockedUser] = await createUserPair();
+    const contributorId = await requestContribution(blocker, blockedUser);
+    await blockedUser.client.post(`/contributors/${contributorId}/confirm`);
+
+    await putBlock(blocker, blockedUser);
+
+    assert.deepEqual(await listContributorStates([contributorId]), ['confirmed']);
+  });
+
+  it('announces that their direct chat is read-only', async () => {
+    const [blocker, blockedUser] = await createUserPair();
+    await createTestContent(server, 'message', blockedUser, blocker);
+    const socket = await openTestSocket(server, blockedUser);
+
+    await putBlock(blocker, blockedUser);
+
+    const { conversationId } = await socket.waitForEvent('conversationChanged');
+    assert.equal((await blockedUser.client.get(`/conversations/${conversationId}`)).body.isReadOnly, true);
   });
 
   it('stores a repeated block once', async () => {

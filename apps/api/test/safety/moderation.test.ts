@@ -4,7 +4,7 @@ import path from 'node:path';
 import { describe, it } from 'node:test';
 import { promisify } from 'node:util';
 import { createTestProject } from '../support/projects';
-import { CONTENT_KINDS, createReportTarget, postReport, runCommand } from '../support/safety';
+import { CONTENT_KINDS, createTestContent, postReport, runCommand } from '../support/safety';
 import { startTestServer } from '../support/server';
 import { createTestUser } from '../support/users';
 
@@ -13,7 +13,7 @@ const server = await startTestServer();
 
 async function createReportedContent(targetKind: (typeof CONTENT_KINDS)[number] = 'post') {
   const [reporter, author] = await Promise.all([createTestUser(server), createTestUser(server)]);
-  const targetId = await createReportTarget(server, targetKind, author, reporter);
+  const targetId = await createTestContent(server, targetKind, author, reporter);
   const { body: report } = await postReport(reporter, targetKind, targetId).expect(201);
   const titlePattern = new RegExp(`^Report ${report.id}: ${targetKind} ${targetId} by @${author.handle}$`, 'm');
   return { reporter, author, targetId, reportId: report.id, titlePattern };

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { HOUR_MS } from '../../src/lib/time';
 import { insertTestBlock } from '../support/relationships';
-import { CONTENT_KINDS, createReportTarget, generateMarker, postReport, runCommand } from '../support/safety';
+import { CONTENT_KINDS, createTestContent, generateMarker, postReport, runCommand } from '../support/safety';
 import { startTestServer } from '../support/server';
 import { createTestUser, putProfile, type TestUser } from '../support/users';
 import { waitForJobs } from '../support/waiting';
@@ -32,7 +32,7 @@ describe('POST /reports', () => {
     it(`mails the text of a reported ${targetKind} to SUPPORT_EMAIL`, async () => {
       const [reporter, author] = await createUserPair();
       const text = generateMarker();
-      const targetId = await createReportTarget(server, targetKind, author, reporter, text);
+      const targetId = await createTestContent(server, targetKind, author, reporter, text);
 
       const { body: report } = await postReport(reporter, targetKind, targetId).expect(201);
 
@@ -48,7 +48,7 @@ describe('POST /reports', () => {
   for (const targetKind of CONTENT_KINDS) {
     it(`returns 404 for a ${targetKind} that the reporter may not see`, async () => {
       const [viewer, author] = await createUserPair();
-      const targetId = await createReportTarget(server, targetKind, author, viewer);
+      const targetId = await createTestContent(server, targetKind, author, viewer);
       await Promise.all([viewer, author].map((user) => putProfile(user, { isPublic: false })));
 
       await postReport(await createTestUser(server), targetKind, targetId).expect(404);
@@ -77,7 +77,7 @@ describe('POST /reports', () => {
 
   it('accepts a message whose sender has since blocked the reporter', async () => {
     const [reporter, author] = await createUserPair();
-    const messageId = await createReportTarget(server, 'message', author, reporter);
+    const messageId = await createTestContent(server, 'message', author, reporter);
     await insertTestBlock(server, author, reporter);
 
     await postReport(reporter, 'message', messageId).expect(201);
@@ -85,7 +85,7 @@ describe('POST /reports', () => {
 
   it('accepts a message of a deleted user', async () => {
     const [reporter, author] = await createUserPair();
-    const messageId = await createReportTarget(server, 'message', author, reporter);
+    const messageId = await createTestContent(server, 'message', author, reporter);
     await author.client.delete('/me').expect(204);
 
     await postReport(reporter, 'message', messageId).expect(201);
@@ -125,7 +125,7 @@ describe('POST /reports', () => {
   it('keeps the reported text after its author deletes it', async () => {
     const [reporter, author] = await createUserPair();
     const text = generateMarker();
-    const postId = await createReportTarget(server, 'post', author, reporter, text);
+    const postId = await createTestContent(server, 'post', author, reporter, text);
     await postReport(reporter, 'post', postId);
 
     await author.client.delete(`/posts/${postId}`).expect(204);

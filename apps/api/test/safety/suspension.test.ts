@@ -4,7 +4,7 @@ import { UNAUTHORIZED_CLOSE_CODE } from '@tiebeam/contracts';
 import { uploadTestPhoto } from '../support/media';
 import { createTestProject } from '../support/projects';
 import { insertTestChapter, insertTestFollow } from '../support/relationships';
-import { createReportTarget, generateMarker, runCommand } from '../support/safety';
+import { createTestContent, generateMarker, runCommand } from '../support/safety';
 import { startTestServer } from '../support/server';
 import { openTestSocket } from '../support/sockets';
 import { createTestUser, putProfile, type TestUser } from '../support/users';
@@ -24,7 +24,7 @@ async function createPublishedUser() {
   await putProfile(user, { displayName: marker, avatarKey });
   await user.client.put(`/follows/${viewer.id}`);
   await insertTestFollow(server, viewer, user);
-  await createReportTarget(server, 'recommendation', user, viewer, marker);
+  await createTestContent(server, 'recommendation', user, viewer, marker);
 
   const project = await createTestProject(user, { title: marker });
   const viewerProject = await createTestProject(viewer);
@@ -33,7 +33,7 @@ async function createPublishedUser() {
     .send({ userId: user.id, role: 'Engineer' });
   await user.client.post(`/contributors/${contributor.id}/confirm`);
 
-  const postId = await createReportTarget(server, 'post', user, viewer, marker);
+  const postId = await createTestContent(server, 'post', user, viewer, marker);
   const chapterId = await insertTestChapter(server, viewer, [user]);
   const { body: chapterPost } = await user.client.post('/posts').send({ text: marker, chapterId });
   const { body: conversation } = await user.client

@@ -2,7 +2,7 @@ import type { TemporaryServer } from '../../../../dev/api/temporaryServer';
 import { createImage, postMedia, uploadTestPhoto } from './media';
 import { createTestProject } from './projects';
 import { insertTestChapter } from './relationships';
-import { createReportTarget, generateMarker, postReport } from './safety';
+import { createTestContent, generateMarker, postReport } from './safety';
 import { openTestSocket } from './sockets';
 import { createTestUser, putProfile, type TestUser } from './users';
 
@@ -52,8 +52,8 @@ async function addPublishedContent({ user, peer, marker }: Fixture) {
 async function addRelationships({ server, user, peer, marker }: Fixture) {
   await user.client.put(`/follows/${peer.id}`).expect(204);
   await peer.client.put(`/follows/${user.id}`).expect(204);
-  await createReportTarget(server, 'recommendation', user, peer, marker);
-  const receivedId = await createReportTarget(server, 'recommendation', peer, user, marker);
+  await createTestContent(server, 'recommendation', user, peer, marker);
+  const receivedId = await createTestContent(server, 'recommendation', peer, user, marker);
   await user.client.put(`/recommendations/${receivedId}/hidden`).send({ hidden: true }).expect(200);
 
   const [blockedUser, blocker] = await Promise.all([createTestUser(server), createTestUser(server)]);

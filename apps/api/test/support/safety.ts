@@ -14,7 +14,7 @@ export function generateMarker() {
 }
 
 /** Creates content by `author` that `viewer` may see, and returns the id by which it is reported. */
-export async function createReportTarget(
+export async function createTestContent(
   server: ServerInstance,
   targetKind: ReportTargetKind,
   author: TestUser,
