@@ -1,51 +1,61 @@
-import type { ChapterSummary } from '@tiebeam/contracts';
-import { useEffect, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useChapters } from '../../hooks/useChapters';
-import { useOverlay, type MenuItem } from '../../state/OverlayContext';
+import { spacing } from '../../theme';
 import { ActionItem } from '../ActionItem';
+import { AppText } from '../AppText';
+import { ModalSheet } from '../ModalSheet';
 import { Panel } from '../Panel';
+import { QueryStatusView } from '../QueryStatusView';
 
 /** A null `chapterId` is everyone who can view the user's profile. */
 type Props = { chapterId: string | null; onChange(chapterId: string | null): void };
 
-/** Loads every page, because the menu offers all of the user's Chapters. */
-function useActiveChapters(): ChapterSummary[] {
-  const { data, hasNextPage, isFetching, isError, fetchNextPage } = useChapters();
-
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
-
-  return data?.pages.flatMap((page) => page.items).filter((chapter) => chapter.state === 'active') ?? [];
-}
-
 /** Only the user changes the audience: a Chapter that is missing from the list stays selected. */
 export function PostAudienceField({ chapterId, onChange }: Props): ReactElement {
-  const { showMenu } = useOverlay();
-  const chapters = useActiveChapters();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const chaptersQuery = useChapters();
+  const chapters = chaptersQuery.data?.pages.flatMap((page) => page.items).filter(({ state }) => state === 'active');
+  const chapterName = chapters?.find(({ id }) => id === chapterId)?.name ?? 'one Chapter';
 
-  function openMenu(): void {
-    const chapterItems = chapters.map(({ id, name }): MenuItem => ({
-      label: name,
-      icon: 'business-outline',
-      onPress: () => onChange(id),
-    }));
-    showMenu({
-      title: 'Who can see this post?',
-      items: [{ label: 'Everyone', icon: 'globe-outline', onPress: () => onChange(null) }, ...chapterItems],
-    });
+  function selectAudience(selectedChapterId: string | null): void {
+    setIsSheetOpen(false);
+    onChange(selectedChapterId);
   }
 
-  const chapterName = chapters.find((chapter) => chapter.id === chapterId)?.name ?? 'a Chapter';
   return (
-    <Panel>
-      <ActionItem
-        icon={chapterId ? 'business-outline' : 'globe-outline'}
-        label={`Post to ${chapterId ? chapterName : 'everyone'}`}
-        detail={chapterId ? 'Only its members can see this' : 'Anyone who can view your profile can see this'}
-        hasChevron
-        onPress={openMenu}
-      />
-    </Panel>
+    <>
+      <Panel>
+        <ActionItem
+          icon={chapterId ? 'business-outline' : 'globe-outline'}
+          label={`Post to ${chapterId ? chapterName : 'everyone'}`}
+          detail={chapterId ? 'Only its members' : 'Anyone who can view your profile'}
+          hasChevron
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </Panel>
+      {isSheetOpen && (
+        <ModalSheet onClose={() => setIsSheetOpen(false)}>
+          <AppText role="heading" size="heading" weight="semibold" style={styles.title}>
+            Who can see this post?
+          </AppText>
+          <ActionItem icon="globe-outline" label="Everyone" onPress={() => selectAudience(null)} />
+          {chapters?.map(({ id, name }) => (
+            <ActionItem key={id} icon="business-outline" label={name} onPress={() => selectAudience(id)} />
+          ))}
+          {!chapters && <QueryStatusView query={chaptersQuery} />}
+          {chaptersQuery.hasNextPage && (
+            <ActionItem
+              icon="ellipsis-horizontal"
+              label="More Chapters"
+              isBusy={chaptersQuery.isFetchingNextPage}
+              onPress={() => void chaptersQuery.fetchNextPage()}
+            />
+          )}
+        </ModalSheet>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ title: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm } });

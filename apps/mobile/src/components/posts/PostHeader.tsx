@@ -43,7 +43,7 @@ export function PostHeader({ post, hasChapterLink = true, onDeleted }: Props): R
                 {caption}
               </AppText>
             ) : null}
-            <AppText size="caption" color="secondaryText">
+            <AppText size="caption" color="secondaryText" style={styles.time}>
               {caption ? ` · ${relativeTime}` : relativeTime}
             </AppText>
           </View>
@@ -61,4 +61,5 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   details: { flexDirection: 'row' },
   caption: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 });
