@@ -56,7 +56,7 @@ describe('PUT /posts/:id/like', () => {
 });
 
 describe('DELETE /posts/:id/like', () => {
-  it('removes one like however often it is repeated', async () => {
+  it('counts a repeated removal once', async () => {
     const { author, viewer, postId, likePath } = await createPostWithViewer();
     await author.client.put(likePath).expect(204);
     await viewer.client.put(likePath).expect(204);
