@@ -11,8 +11,8 @@ export async function parseSearchTerms(client: Queryable, query: string): Promis
     text: 'SELECT normalize_search_text($1) AS text',
     values: [query],
   });
-  const words = getFirstRow(rows).text.split(/\s+/);
-  const terms = words.map((word) => word.replace(/^@/, '').replace(PLURAL_PROFESSION, '$1'));
+  const tokens = getFirstRow(rows).text.split(/\s+/);
+  const terms = tokens.map((token) => token.replace(/^@/, '').replace(PLURAL_PROFESSION, '$1'));
   return [...new Set(terms)].filter(Boolean);
 }
 
