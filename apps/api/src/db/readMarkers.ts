@@ -42,11 +42,15 @@ const ADVANCE_READ_MARKERS = `
       'userIds', ARRAY(
         SELECT newest.user_id::text
         UNION
-        SELECT messages.sender_id::text
-        FROM messages
-        WHERE messages.conversation_id = newest.conversation_id
-          AND messages.sequence > newest.previous_sequence AND messages.sequence <= newest.sequence
-          AND ${buildMessageAccessCondition('messages', 'messages.sender_id')}
+        SELECT sender_id::text
+        FROM (
+          SELECT conversation_id, sender_id, max(sequence) AS sequence
+          FROM messages
+          WHERE conversation_id = newest.conversation_id
+            AND sequence > newest.previous_sequence AND sequence <= newest.sequence
+          GROUP BY conversation_id, sender_id
+        ) AS newly_read
+        WHERE ${buildMessageAccessCondition('newly_read', 'newly_read.sender_id')}
       )
     )::text)
   )
