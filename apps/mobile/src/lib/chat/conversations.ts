@@ -35,8 +35,8 @@ function normalizeSearchText(text: string): string {
 /** True when the name contains every word of `query`, ignoring case and accents. */
 export function hasMatchingName(conversation: Conversation, query: string, ownUserId: string): boolean {
   const name = normalizeSearchText(getConversationIdentity(conversation, ownUserId).displayName);
-  const words = normalizeSearchText(query).split(/\s+/);
-  return words.every((word) => name.includes(word));
+  const searchTerms = normalizeSearchText(query).split(/\s+/);
+  return searchTerms.every((term) => name.includes(term));
 }
 
 /** Returns the epoch time until which the participant counts as "Active now". */
