@@ -4,10 +4,10 @@ import type { ServerInstance } from '../../../../dev/api/temporaryServer';
 const POLL_INTERVAL_MS = 20;
 const TIMEOUT_MS = 20_000;
 
-export async function waitUntil(checkCondition: () => unknown) {
-  const deadline = Date.now() + TIMEOUT_MS;
+export async function waitUntil(checkCondition: () => unknown, timeoutMs = TIMEOUT_MS) {
+  const deadline = Date.now() + timeoutMs;
   while (!(await checkCondition())) {
-    if (Date.now() > deadline) throw new Error(`Condition was false for ${TIMEOUT_MS} ms: ${checkCondition}`);
+    if (Date.now() > deadline) throw new Error(`Condition was false for ${timeoutMs} ms: ${checkCondition}`);
     await setTimeout(POLL_INTERVAL_MS);
   }
 }
