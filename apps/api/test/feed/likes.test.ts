@@ -58,8 +58,7 @@ describe('PUT /posts/:id/like', () => {
 describe('DELETE /posts/:id/like', () => {
   it('counts a repeated removal once', async () => {
     const { author, viewer, postId, likePath } = await createPostWithViewer();
-    await author.client.put(likePath).expect(204);
-    await viewer.client.put(likePath).expect(204);
+    for (const user of [author, viewer]) await user.client.put(likePath).expect(204);
     await viewer.client.delete(likePath).expect(204);
 
     await viewer.client.delete(likePath).expect(204);
