@@ -4,9 +4,10 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStackNavigation } from '../hooks/useStackNavigation';
 import { useStyles } from '../hooks/useStyles';
 import { defineStyles, radius, spacing } from '../theme';
 
@@ -21,23 +22,36 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel="Close" />;
 }
 
-/** Open for as long as it is mounted. `onClose` reports a swipe, a tap outside or Android's back button. */
+/** Keeps VoiceOver inside the sheet. */
+function SheetContainer({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={containerStyles.container}>
+      {children}
+    </View>
+  );
+}
+
+/** Open for as long as it is mounted. `onClose` reports a swipe, a tap outside, Android's back button or a navigation. */
 export function ModalSheet({ height, onClose, children }: Props): ReactElement {
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
+  const navigation = useStackNavigation();
   const sheetRef = useRef<BottomSheetModal>(null);
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  const closeSheet = useEffectEvent(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current?.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeSheet();
+      return true;
+    });
     return (): void => subscription.remove();
   }, []);
+
+  // Sheets are drawn above the navigator, so this one would cover a screen that a push or a link opens.
+  useEffect(() => navigation.addListener('state', () => closeSheet()), [navigation]);
 
   function handleDismiss(): void {
     // The library also reports the end of the closing animation that follows an unmount.
@@ -57,6 +71,7 @@ export function ModalSheet({ height, onClose, children }: Props): ReactElement {
       stackBehavior="push"
       keyboardBehavior="interactive"
       keyboardBlurBehavior="restore"
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
@@ -78,6 +93,8 @@ export function ModalSheet({ height, onClose, children }: Props): ReactElement {
     </BottomSheetModal>
   );
 }
+
+const containerStyles = StyleSheet.create({ container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' } });
 
 const buildStyles = defineStyles(({ colors, scheme }) => ({
   background: { borderRadius: radius.xl, backgroundColor: scheme === 'dark' ? colors.header : colors.background },

@@ -10,6 +10,7 @@ import { peopleScreens } from './peopleScreens';
 import { portfolioScreens } from './portfolioScreens';
 import { safetyScreens } from './safetyScreens';
 import { Stack, STACK_SCREEN_OPTIONS } from './stack';
+import { extendStackRouter } from './stackRouter';
 import { TabNavigator } from './TabNavigator';
 
 /** The screens of a signed-in user who has a profile. */
@@ -17,7 +18,7 @@ export function MemberNavigator(): ReactElement {
   return (
     <ChatProvider>
       <NavigationHost>
-        <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+        <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS} UNSTABLE_router={extendStackRouter}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {portfolioScreens}
           {chapterScreens}

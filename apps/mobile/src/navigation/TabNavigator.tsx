@@ -20,7 +20,11 @@ export function TabNavigator(): ReactElement {
   const unreadMessageCount = useUnreadMessageCount();
 
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <PillTabBar {...props} />}>
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <PillTabBar {...props} />}
+    >
       <Tab.Screen name="Feed" component={FeedScreen} />
       <Tab.Screen name="Discover" component={DiscoverScreen} />
       <Tab.Screen name="Chapters" component={ChapterListScreen} />

@@ -17,18 +17,46 @@ async function scanCode(result: { data: string; raw?: string }) {
   fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', result);
 }
 
+function receiveLink(handle: string) {
+  act(() => {
+    for (const [, listener] of jest.mocked(Linking.addEventListener).mock.calls) {
+      listener({ url: `tiebeam://u/${handle}` });
+    }
+  });
+}
+
 describe('Profile links', () => {
   it('opens a link that arrives while the app runs', async () => {
     const member = await createNamedUser();
     await launchSignedIn(await createTestUser(), 'Profile');
 
-    act(() => {
-      for (const [, listener] of jest.mocked(Linking.addEventListener).mock.calls) {
-        listener({ url: `tiebeam://u/${member.handle}` });
-      }
-    });
+    receiveLink(member.handle);
 
     expect(await screen.findByRole('heading', { name: member.displayName })).toBeOnTheScreen();
+  });
+
+  it('returns to the first linked profile on Back from a second one', async () => {
+    const [firstMember, secondMember] = [await createNamedUser(), await createNamedUser()];
+    await launchOnProfile(await createTestUser(), firstMember);
+    await screen.findByRole('heading', { name: firstMember.displayName });
+    receiveLink(secondMember.handle);
+    await screen.findByRole('heading', { name: secondMember.displayName });
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: firstMember.displayName })).toBeOnTheScreen();
+  });
+
+  it('closes a menu that would cover the linked profile', async () => {
+    const viewer = await createTestUser();
+    await launchOnProfile(viewer, await createNamedUser());
+    await pressButton('Profile options');
+    await screen.findByRole('button', { name: 'Share link' });
+
+    receiveLink(viewer.handle);
+
+    await screen.findByRole('heading', { name: viewer.displayName });
+    expect(screen.queryByRole('button', { name: 'Share link' })).not.toBeOnTheScreen();
   });
 
   it('keeps a link until a new user has finished Onboarding', async () => {

@@ -34,8 +34,7 @@ export function RecommendationItem({ recommendation, subject }: Props): ReactEle
             onPress={() => showMenu({ items: menuItems })}
           />
         }
-        // navigate would replace the open profile instead of adding a screen.
-        onPress={() => navigation.push('Profile', { userId: author.userId })}
+        onPress={() => navigation.navigate('Profile', { userId: author.userId })}
       />
       <View style={styles.body}>
         <AppText selectable color={hidden ? 'secondaryText' : 'text'}>

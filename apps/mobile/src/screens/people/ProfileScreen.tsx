@@ -3,5 +3,5 @@ import { MemberProfile } from '../../components/people/MemberProfile';
 import type { ScreenProps } from '../../types/navigation';
 
 export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactElement {
-  return <MemberProfile key={route.params.userId} userId={route.params.userId} />;
+  return <MemberProfile userId={route.params.userId} />;
 }
