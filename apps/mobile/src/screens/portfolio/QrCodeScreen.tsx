@@ -4,18 +4,16 @@ import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { ActionButton } from '../../components/ActionButton';
-import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
 import { BusinessCard } from '../../components/card/BusinessCard';
 import { ScanCodeButton } from '../../components/people/ScanCodeButton';
-import { PressableArea } from '../../components/PressableArea';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StackScreenLayout } from '../../components/StackScreenLayout';
 import { useOwnProfile } from '../../hooks/useAccount';
 import { useStyles } from '../../hooks/useStyles';
 import { useSaveViewImage, useShareViewImage } from '../../hooks/useViewImage';
 import { useOverlay } from '../../state/OverlayContext';
-import { defineStyles, palette, radius, shadows, spacing, TOUCH_TARGET_SIZE } from '../../theme';
+import { defineStyles, palette, radius, shadows, spacing } from '../../theme';
 
 const CODE_OPTIONS = [
   { value: 'link', label: 'Profile link' },
@@ -63,12 +61,9 @@ export function QrCodeScreen(): ReactElement {
               backgroundColor={palette.white}
             />
           </View>
-          <PressableArea aria-label="Copy link" onPress={copyLink} style={styles.link}>
-            <AppText size="small" color="link" numberOfLines={1} ellipsizeMode="middle" style={styles.linkText}>
-              {formatDisplayUrl(publicUrl)}
-            </AppText>
-            <AppIcon name="copy-outline" size={16} color="link" />
-          </PressableArea>
+          <AppText size="small" color="secondaryText" isCentered>
+            {formatDisplayUrl(publicUrl)}
+          </AppText>
           <BusinessCard card={card} />
         </View>
         <View style={[styles.controls, styles.actions]}>
@@ -87,6 +82,7 @@ export function QrCodeScreen(): ReactElement {
             onPress={saveImage.mutate}
             style={styles.action}
           />
+          <ActionButton label="Copy link" icon="copy-outline" variant="text" onPress={copyLink} style={styles.action} />
         </View>
       </ScrollView>
     </StackScreenLayout>
@@ -96,10 +92,8 @@ export function QrCodeScreen(): ReactElement {
 const buildStyles = defineStyles(({ colors }) => ({
   content: { paddingVertical: spacing.lg },
   controls: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  image: { alignItems: 'center', padding: spacing.lg, backgroundColor: colors.background },
+  image: { alignItems: 'center', gap: spacing.md, padding: spacing.lg, backgroundColor: colors.background },
   code: { borderRadius: radius.xl, backgroundColor: palette.white, boxShadow: shadows.card, overflow: 'hidden' },
-  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%', minHeight: TOUCH_TARGET_SIZE },
-  linkText: { flexShrink: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap' },
   action: { flexGrow: 1, minWidth: 130 },
 }));
