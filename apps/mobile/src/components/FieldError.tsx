@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { AppText } from './AppText';
 
 type Props = { message: string | undefined };
@@ -6,8 +7,11 @@ type Props = { message: string | undefined };
 export function FieldError({ message }: Props): ReactElement | null {
   if (!message) return null;
   return (
-    <AppText role="alert" aria-live="polite" size="caption" color="error">
-      {message}
-    </AppText>
+    // On a phone, Text ignores aria-live.
+    <View accessible role="alert" aria-live="polite">
+      <AppText size="caption" color="error">
+        {message}
+      </AppText>
+    </View>
   );
 }

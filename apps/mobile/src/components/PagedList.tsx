@@ -27,8 +27,11 @@ export function PagedList<Item>({ query, emptyView, footer, onRefresh, ...listPr
     setIsRefreshing(false);
   }
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // Waits for a refetch in flight. fetchNextPage would cancel it, which leaves the loaded pages stale.
+    if (query.fetchStatus !== 'idle') await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (
@@ -42,7 +45,7 @@ export function PagedList<Item>({ query, emptyView, footer, onRefresh, ...listPr
       data={items}
       refreshing={isRefreshing && isOnline}
       onRefresh={() => void refreshList()}
-      onEndReached={loadNextPage}
+      onEndReached={() => void loadNextPage()}
       ListEmptyComponent={pages ? emptyView : <QueryStatusView query={query} />}
       ListFooterComponent={
         <>

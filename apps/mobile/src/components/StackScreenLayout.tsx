@@ -34,7 +34,15 @@ export function StackScreenLayout({
         </View>
         <View style={styles.title}>
           {isTextTitle ? (
-            <AppText role="heading" size="heading" weight="semibold" color="onHeader" isCentered numberOfLines={1}>
+            <AppText
+              role="heading"
+              size="heading"
+              weight="semibold"
+              color="onHeader"
+              isCentered
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
               {title}
             </AppText>
           ) : (

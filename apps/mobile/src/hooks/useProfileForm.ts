@@ -1,4 +1,6 @@
 import { profileInputSchema, type Credential, type OwnProfile, type Profession } from '@tiebeam/contracts';
+import { fetchAccount } from '../lib/api/profiles';
+import { useSession } from '../state/SessionContext';
 import type { DraftPhoto } from '../types/photos';
 import { useSaveProfile } from './useAccount';
 import { useDraftForm, type DraftForm } from './useDraftForm';
@@ -31,7 +33,7 @@ function buildCredentialValues({ name, issuer, year, licenseNumber, expiresOn }:
   return { name, issuer, year: String(year ?? ''), licenseNumber: licenseNumber ?? '', expiresOn };
 }
 
-function buildInitialValues(profile: OwnProfile | null): ProfileValues {
+function buildProfileValues(profile: OwnProfile | null): ProfileValues {
   return {
     photos: profile?.avatarKey ? [{ key: profile.avatarKey }] : [],
     displayName: profile?.displayName ?? '',
@@ -46,10 +48,12 @@ function buildInitialValues(profile: OwnProfile | null): ProfileValues {
 
 /** `profile` is null during Onboarding. */
 export function useProfileForm(profile: OwnProfile | null, onSaved?: () => void): ProfileForm {
+  const { api } = useSession();
   const saveProfile = useSaveProfile();
   return useDraftForm({
     draftName: 'profile',
-    initialValues: buildInitialValues(profile),
+    initialValues: buildProfileValues(profile),
+    fetchLatestValues: async () => buildProfileValues((await fetchAccount(api)).profile),
     async onSubmit(values) {
       await saveProfile.mutateAsync({ input: profileInputSchema.parse(values), photos: values.photos });
       onSaved?.();

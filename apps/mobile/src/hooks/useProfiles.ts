@@ -13,7 +13,8 @@ export function useProfile(userId: string): UseQueryResult<Profile | RestrictedP
   return useQuery({
     queryKey: peopleKeys.getProfileKey(userId),
     queryFn: () => fetchProfile(api, userId),
-    placeholderData: userId === ownProfile.userId ? ownProfile : undefined,
+    initialData: userId === ownProfile.userId ? ownProfile : undefined,
+    initialDataUpdatedAt: 0,
   });
 }
 

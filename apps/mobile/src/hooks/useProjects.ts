@@ -9,6 +9,7 @@ import {
   saveProjectOrder,
   updateProject,
 } from '../lib/api/projects';
+import { findListedProject } from '../lib/projectCache';
 import { portfolioKeys } from '../lib/queryKeys/portfolio';
 import { useOverlay } from '../state/OverlayContext';
 import { useSession } from '../state/SessionContext';
@@ -19,7 +20,9 @@ import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 export function useProjectPages({ userId, projects }: Profile): PagedQuery<Project> {
   const { api } = useSession();
   return usePagedQuery(portfolioKeys.getProjectPagesKey(userId), (cursor) => fetchProjectPage(api, userId, cursor), {
-    placeholderData: { pages: [projects], pageParams: [null] },
+    // Placeholder data would disappear when the request fails.
+    initialData: { pages: [projects], pageParams: [null] },
+    initialDataUpdatedAt: 0,
   });
 }
 
@@ -28,9 +31,15 @@ export function useAllOwnProjects(): UseQueryResult<Project[]> {
   return useQuery({ queryKey: portfolioKeys.allOwnProjects, queryFn: () => fetchAllProjects(api, userId) });
 }
 
+/** Starts from a portfolio's copy of the project, so a listed project opens at once, and offline too. */
 export function useProject(projectId: string): UseQueryResult<ProjectDetail> {
-  const { api } = useSession();
-  return useQuery({ queryKey: portfolioKeys.getProjectKey(projectId), queryFn: () => fetchProject(api, projectId) });
+  const { api, queryClient } = useSession();
+  return useQuery({
+    queryKey: portfolioKeys.getProjectKey(projectId),
+    queryFn: () => fetchProject(api, projectId),
+    initialData: () => findListedProject(queryClient, projectId),
+    initialDataUpdatedAt: 0,
+  });
 }
 
 type ProjectDraft = { fields: Omit<ProjectInput, 'photoKeys'>; photos: DraftPhoto[] };

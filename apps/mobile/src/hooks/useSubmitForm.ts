@@ -28,6 +28,7 @@ export type SubmitForm<Values> = {
   hasFieldErrors: boolean;
   /** The failure of the last submission, unless it is shown beside a field. */
   errorMessage: string | null;
+  clearErrorMessage(): void;
 };
 
 type Options<Values> = {
@@ -69,6 +70,7 @@ export function useSubmitForm<Values>({ defaultValues, onSubmit }: Options<Value
     isSubmitting: useStore(form.store, (state) => state.isSubmitting),
     hasFieldErrors: useStore(form.store, (state) => !state.isFieldsValid),
     errorMessage,
+    clearErrorMessage: () => setErrorMessage(null),
   };
 }
 

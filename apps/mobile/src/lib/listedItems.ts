@@ -1,5 +1,5 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
-import type { PagedData } from './queryData';
+import { getVisibleData, type PagedData } from './queryData';
 
 /** Finds an item in the cached lists under `listKey`, so that its own screen opens at once and offline. */
 export function findListedItem<Item extends { id: string }>(
@@ -8,8 +8,9 @@ export function findListedItem<Item extends { id: string }>(
   itemId: string,
 ): Item | undefined {
   return queryClient
-    .getQueriesData<PagedData<Item>>({ queryKey: listKey })
-    .flatMap(([, data]) => data?.pages ?? [])
+    .getQueryCache()
+    .findAll({ queryKey: listKey })
+    .flatMap(({ state }) => (getVisibleData(state) as PagedData<Item> | undefined)?.pages ?? [])
     .flatMap((page) => page.items)
     .find((item) => item.id === itemId);
 }

@@ -149,6 +149,16 @@ describe('Project', () => {
     );
   });
 
+  it('returns to the Profile after an edit', async () => {
+    await openProjectWithTwoPhotos();
+    await pressButton('Project options');
+    await pressButton('Edit project');
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Profile' })).toBeOnTheScreen();
+  });
+
   it('opens the viewer at the pressed photo', async () => {
     await openProjectWithTwoPhotos();
 

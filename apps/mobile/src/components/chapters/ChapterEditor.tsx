@@ -3,17 +3,25 @@ import type { ReactElement } from 'react';
 import { useSaveChapter } from '../../hooks/useChapters';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { bindInput } from '../../hooks/useSubmitForm';
+import { fetchChapter } from '../../lib/api/chapters';
+import { useSession } from '../../state/SessionContext';
 import { FormInput } from '../FormInput';
 import { FormScreenLayout } from '../FormScreenLayout';
+
+function buildChapterValues(chapter: ChapterSummary | undefined): { name: string; description: string } {
+  return { name: chapter?.name ?? '', description: chapter?.description ?? '' };
+}
 
 /** Without `chapter`, the editor creates one. */
 type Props = { chapter?: ChapterSummary; onSaved(chapterId: string): void };
 
 export function ChapterEditor({ chapter, onSaved }: Props): ReactElement {
+  const { api } = useSession();
   const saveChapter = useSaveChapter(chapter?.id);
   const draftForm = useDraftForm({
     draftName: `chapter:${chapter?.id ?? 'new'}`,
-    initialValues: { name: chapter?.name ?? '', description: chapter?.description ?? '' },
+    initialValues: buildChapterValues(chapter),
+    fetchLatestValues: chapter && (() => fetchChapter(api, chapter.id).then(buildChapterValues)),
     async onSubmit(values, clientId) {
       const savedChapter = await saveChapter.mutateAsync(chapterInputSchema.parse({ ...values, clientId }));
       onSaved(savedChapter.id);

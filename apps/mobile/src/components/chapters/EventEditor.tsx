@@ -5,9 +5,24 @@ import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useSaveEvent } from '../../hooks/useEvents';
 import { bindInput, getFieldError } from '../../hooks/useSubmitForm';
+import { fetchEvent } from '../../lib/api/events';
+import { useSession } from '../../state/SessionContext';
 import { FormInput } from '../FormInput';
 import { FormScreenLayout } from '../FormScreenLayout';
 import { DateTimeField } from './DateTimeField';
+
+type EventValues = Pick<ChapterEvent, 'title' | 'startsAt' | 'endsAt' | 'location' | 'notes'>;
+
+function buildEventValues(event: ChapterEvent | undefined): EventValues {
+  const nextHour = dayjs().add(1, 'hour').startOf('hour');
+  return {
+    title: event?.title ?? '',
+    startsAt: event?.startsAt ?? nextHour.toISOString(),
+    endsAt: event?.endsAt ?? nextHour.add(1, 'hour').toISOString(),
+    location: event?.location ?? '',
+    notes: event?.notes ?? '',
+  };
+}
 
 /** Without `event`, the editor creates one. */
 type Props = { chapterId: string; event?: ChapterEvent };
@@ -15,17 +30,12 @@ type Props = { chapterId: string; event?: ChapterEvent };
 export function EventEditor({ chapterId, event }: Props): ReactElement {
   const closeScreen = useCloseScreen();
   const saveEvent = useSaveEvent(chapterId, event?.id);
-  const nextHour = dayjs().add(1, 'hour').startOf('hour');
+  const { api } = useSession();
 
   const draftForm = useDraftForm({
     draftName: `event:${chapterId}:${event?.id ?? 'new'}`,
-    initialValues: {
-      title: event?.title ?? '',
-      startsAt: event?.startsAt ?? nextHour.toISOString(),
-      endsAt: event?.endsAt ?? nextHour.add(1, 'hour').toISOString(),
-      location: event?.location ?? '',
-      notes: event?.notes ?? '',
-    },
+    initialValues: buildEventValues(event),
+    fetchLatestValues: event && (() => fetchEvent(api, event.id).then(buildEventValues)),
     async onSubmit(values, clientId) {
       await saveEvent.mutateAsync(eventInputSchema.parse({ ...values, clientId }));
       closeScreen();

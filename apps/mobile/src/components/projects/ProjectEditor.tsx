@@ -2,11 +2,13 @@ import { createProjectPhotosSchema, LIMITS, projectFieldsSchema, type Project } 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useSaveProject } from '../../hooks/useProjects';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { bindInput, getFieldError } from '../../hooks/useSubmitForm';
+import { fetchProject } from '../../lib/api/projects';
+import { useSession } from '../../state/SessionContext';
 import { spacing } from '../../theme';
 import type { DraftPhoto } from '../../types/photos';
 import { FormInput } from '../FormInput';
@@ -15,29 +17,40 @@ import { PhotoListField } from '../photos/PhotoListField';
 
 const projectFormSchema = projectFieldsSchema.extend({ photos: createProjectPhotosSchema(z.custom<DraftPhoto>()) });
 
+type ProjectValues = Pick<Project, 'title' | 'role' | 'type' | 'location' | 'description'> & {
+  year: string;
+  photos: DraftPhoto[];
+};
+
+function buildProjectValues(project: Project | undefined): ProjectValues {
+  return {
+    photos: project?.photoKeys.map((key): DraftPhoto => ({ key })) ?? [],
+    title: project?.title ?? '',
+    role: project?.role ?? '',
+    type: project?.type ?? '',
+    location: project?.location ?? '',
+    year: String(project?.year ?? ''),
+    description: project?.description ?? '',
+  };
+}
+
 /** Without `project`, the editor creates one. */
 type Props = { project?: Project };
 
 export function ProjectEditor({ project }: Props): ReactElement {
-  const closeScreen = useCloseScreen();
+  const navigation = useStackNavigation();
+  const { api } = useSession();
   const saveProject = useSaveProject(project?.id);
   const draftName = `project:${project?.id ?? 'new'}`;
 
   const draftForm = useDraftForm({
     draftName,
-    initialValues: {
-      photos: project?.photoKeys.map((key): DraftPhoto => ({ key })) ?? [],
-      title: project?.title ?? '',
-      role: project?.role ?? '',
-      type: project?.type ?? '',
-      location: project?.location ?? '',
-      year: String(project?.year ?? ''),
-      description: project?.description ?? '',
-    },
+    initialValues: buildProjectValues(project),
+    fetchLatestValues: project && (() => fetchProject(api, project.id).then(buildProjectValues)),
     async onSubmit(values, clientId) {
       const { photos, ...fields } = projectFormSchema.parse(values);
       await saveProject.mutateAsync({ fields: { ...fields, clientId }, photos });
-      closeScreen();
+      if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'OwnProfile' });
     },
   });
   const { form, values } = draftForm;

@@ -1,6 +1,7 @@
 import { buildMediaPath, type ProjectDetail } from '@tiebeam/contracts';
 import { useState, type ReactElement } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useProjectTileWidth } from '../../hooks/useProjectTileWidth';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useStyles } from '../../hooks/useStyles';
 import { defineStyles, palette, radius, spacing } from '../../theme';
@@ -14,6 +15,7 @@ export function ProjectGallery({ photoKeys }: Props): ReactElement {
   const styles = useStyles(buildStyles);
   const navigation = useStackNavigation();
   const { width } = useWindowDimensions();
+  const tileWidth = useProjectTileWidth();
   const [visibleIndex, setVisibleIndex] = useState(0);
 
   return (
@@ -31,7 +33,9 @@ export function ProjectGallery({ photoKeys }: Props): ReactElement {
             aria-label={`Open photo ${index + 1} of ${photoKeys.length}`}
             onPress={() => navigation.navigate('PhotoViewer', { photoKeys, initialIndex: index })}
           >
-            <MediaImage path={buildMediaPath(item)} displayWidth={width} style={[styles.photo, { width }]} />
+            {/* The grid's copy of the cover is usually cached, and a small copy arrives first on a weak signal. */}
+            <MediaImage path={buildMediaPath(item)} displayWidth={tileWidth} style={[styles.photo, { width }]} />
+            <MediaImage path={buildMediaPath(item)} displayWidth={width} style={StyleSheet.absoluteFill} />
           </PressableArea>
         )}
       />

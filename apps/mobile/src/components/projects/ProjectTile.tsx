@@ -1,6 +1,7 @@
 import { joinDetails, type Project } from '@tiebeam/contracts';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useProjectTileWidth } from '../../hooks/useProjectTileWidth';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -12,7 +13,7 @@ type Props = { project: Project };
 /** A cell of the two-column portfolio grid. */
 export function ProjectTile({ project }: Props): ReactElement {
   const navigation = useStackNavigation();
-  const width = (useWindowDimensions().width - 2 * spacing.lg - spacing.md) / 2;
+  const width = useProjectTileWidth();
   const details = joinDetails([project.role, project.year]);
 
   return (

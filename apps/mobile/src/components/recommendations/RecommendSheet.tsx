@@ -1,7 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import {
   countCharacters,
-  joinDetails,
   LIMITS,
   recommendationInputSchema,
   RELATIONSHIP_LABELS,
@@ -15,10 +14,13 @@ import { StyleSheet, View } from 'react-native';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useSaveRecommendation } from '../../hooks/useRecommendations';
 import { bindInput } from '../../hooks/useSubmitForm';
+import { fetchAuthoredRecommendation } from '../../lib/api/recommendations';
 import { useOverlay } from '../../state/OverlayContext';
+import { useSession } from '../../state/SessionContext';
 import { spacing } from '../../theme';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
+import { DraftNotice } from '../DraftNotice';
 import { ErrorNotice } from '../ErrorNotice';
 import { FormInput } from '../FormInput';
 import { IconButton } from '../IconButton';
@@ -35,21 +37,33 @@ function formatLengthHint(text: string): string {
   return `${characterCount.toLocaleString('en-US')} / ${LIMITS.maxRecommendationLength.toLocaleString('en-US')}`;
 }
 
+function buildRecommendationValues(recommendation: Recommendation | null): RecommendationInput {
+  return { text: recommendation?.text ?? '', relationship: recommendation?.relationship ?? 'workedTogether' };
+}
+
 /** Edits `recommendation`, or writes a new one when it is null. */
 type Props = { subject: UserSummary; recommendation: Recommendation | null; onClose(): void };
 
 export function RecommendSheet({ subject, recommendation, onClose }: Props): ReactElement {
+  const { api } = useSession();
   const { showToast } = useOverlay();
   const saveRecommendation = useSaveRecommendation(subject.userId, recommendation?.id);
-  const { form, values, submit, isSubmitting, errorMessage, hasDraft } = useDraftForm<RecommendationInput>({
-    draftName: `recommendation:${subject.userId}`,
-    initialValues: { text: recommendation?.text ?? '', relationship: recommendation?.relationship ?? 'workedTogether' },
-    async onSubmit(submittedValues) {
-      await saveRecommendation.mutateAsync(recommendationInputSchema.parse(submittedValues));
-      showToast('Recommendation saved');
-      onClose();
-    },
-  });
+
+  function fetchLatestValues(): Promise<RecommendationInput> {
+    return fetchAuthoredRecommendation(api, subject.userId).then(buildRecommendationValues);
+  }
+
+  const { form, values, submit, isSubmitting, errorMessage, hasDraft, discardDraft } =
+    useDraftForm<RecommendationInput>({
+      draftName: `recommendation:${subject.userId}`,
+      initialValues: buildRecommendationValues(recommendation),
+      fetchLatestValues: recommendation ? fetchLatestValues : undefined,
+      async onSubmit(submittedValues) {
+        await saveRecommendation.mutateAsync(recommendationInputSchema.parse(submittedValues));
+        showToast('Recommendation saved');
+        onClose();
+      },
+    });
 
   return (
     <ModalSheet onClose={onClose}>
@@ -83,13 +97,14 @@ export function RecommendSheet({ subject, recommendation, onClose }: Props): Rea
               InputComponent={BottomSheetTextInput}
               multiline
               placeholder="What did you build together, and what stood out?"
-              hint={joinDetails([formatLengthHint(values.text), hasDraft ? 'Draft saved' : null])}
+              hint={formatLengthHint(values.text)}
               style={styles.input}
             />
           )}
         </form.Field>
         <ErrorNotice message={errorMessage} />
         <ActionButton label={recommendation ? 'Save changes' : 'Submit'} isBusy={isSubmitting} onPress={submit} />
+        {hasDraft && <DraftNotice onDiscard={discardDraft} />}
       </View>
     </ModalSheet>
   );

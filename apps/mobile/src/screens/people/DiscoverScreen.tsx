@@ -10,6 +10,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { TabScreenLayout } from '../../components/TabScreenLayout';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDiscoverPeople } from '../../hooks/usePeopleSearch';
+import { useRefetchOnTabPress } from '../../hooks/useRefetchOnTabPress';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { spacing } from '../../theme';
 
@@ -27,6 +28,7 @@ export function DiscoverScreen(): ReactElement {
   const [profession, setProfession] = useState<Profession | null>(null);
   const searchText = useDebouncedValue(typedText.trim());
   const peopleQuery = useDiscoverPeople({ query: searchText, profession });
+  useRefetchOnTabPress(peopleQuery.refetch);
 
   return (
     <TabScreenLayout

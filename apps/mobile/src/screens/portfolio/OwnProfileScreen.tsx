@@ -6,6 +6,8 @@ import { OwnProfileActions } from '../../components/profile/OwnProfileActions';
 import { ProfileView } from '../../components/profile/ProfileView';
 import { TabScreenLayout } from '../../components/TabScreenLayout';
 import { useAccount, useOwnProfile } from '../../hooks/useAccount';
+import { useRefreshProfileSections } from '../../hooks/useProfiles';
+import { useRefetchOnTabPress } from '../../hooks/useRefetchOnTabPress';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useOverlay } from '../../state/OverlayContext';
 
@@ -14,6 +16,8 @@ export function OwnProfileScreen(): ReactElement {
   const { showError } = useOverlay();
   const { refetch } = useAccount();
   const profile = useOwnProfile();
+  const refreshSections = useRefreshProfileSections(profile.userId);
+  useRefetchOnTabPress(() => Promise.all([refetch(), refreshSections()]));
 
   return (
     <TabScreenLayout

@@ -6,6 +6,7 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
+import { DraftNotice } from '../../components/DraftNotice';
 import { EmptyListView } from '../../components/EmptyListView';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { SortableProjectRow } from '../../components/projects/SortableProjectRow';
@@ -30,14 +31,18 @@ export function ReorderProjectsScreen(): ReactElement {
   const saveOrder = useSaveProjectOrder();
   const storedProjects = projectsQuery.data ?? [];
 
-  const { form, values, submit, isSubmitting, errorMessage } = useDraftForm<{ projectIds: string[] }>({
+  const draftForm = useDraftForm<{ projectIds: string[] }>({
     draftName: 'projectOrder',
     initialValues: { projectIds: [] },
     async onSubmit({ projectIds }) {
-      await saveOrder.mutateAsync(applyDraftOrder(storedProjects, projectIds).map((project) => project.id));
+      // Without a drag, saving the cached order could revert a newer one.
+      if (projectIds.length > 0) {
+        await saveOrder.mutateAsync(applyDraftOrder(storedProjects, projectIds).map((project) => project.id));
+      }
       closeScreen();
     },
   });
+  const { form, values, submit, isSubmitting, errorMessage, hasDraft, discardDraft } = draftForm;
   const projects = applyDraftOrder(storedProjects, values.projectIds);
 
   function changeOrder(orderedProjects: Project[]): void {
@@ -90,6 +95,7 @@ export function ReorderProjectsScreen(): ReactElement {
             />
           )}
         />
+        {hasDraft && <DraftNotice onDiscard={discardDraft} />}
       </Animated.ScrollView>
     </StackScreenLayout>
   );
