@@ -20,7 +20,7 @@ async function getDocumentText(user: TestUser, projects: { id: string }[]) {
 }
 
 function listProjectTitles(html: string) {
-  return html.match(/[^>]+(?=<\/h2>)/g);
+  return html.match(/(?<=>)\w+(?=<\/h2>)/g);
 }
 
 describe('GET /me/portfolio.html', () => {
