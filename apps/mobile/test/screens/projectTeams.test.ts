@@ -96,7 +96,7 @@ describe('the contributor', () => {
     await pressButton('Back');
     await openTab('Profile');
 
-    expect(await screen.findByText('Surveyor · with Maya Okafor')).toBeOnTheScreen();
+    expect(await screen.findByText(/Surveyor\sWith Maya Okafor/)).toBeOnTheScreen();
   });
 
   it('declines in Activity', async () => {

@@ -10,7 +10,7 @@ import { ProjectCover } from '../projects/ProjectCover';
 type Props = { project: Project; isSelected: boolean; onToggle(): void };
 
 export function SelectableProjectRow({ project, isSelected, onToggle }: Props): ReactElement {
-  const details = joinDetails([project.type, project.location, project.year]);
+  const details = joinDetails([project.type, project.year]);
   return (
     <PressableArea
       role="checkbox"

@@ -25,9 +25,9 @@ export function ContributionItem({ contribution }: Props): ReactElement {
   return (
     <LinkCard
       title={project.title}
-      subtitle={joinDetails([role, `with ${owner.displayName}`, project.year])}
+      subtitle={`${joinDetails([role, project.year])}\nWith ${owner.displayName}`}
       photoKey={project.coverKey}
-      onPress={() => navigation.push('Project', { projectId: project.id })}
+      onPress={() => navigation.navigate('Project', { projectId: project.id })}
     />
   );
 }

@@ -23,7 +23,7 @@ export function ContributorItem({ contributor, isOwnProject }: Props): ReactElem
         user={contributor}
         details={isPending ? [contributor.role, 'Not confirmed yet'] : [contributor.role]}
         accessory={canRemove && <RemoveContributorButton contributorId={contributor.id} label={removalLabel} />}
-        onPress={() => navigation.push('Profile', { userId: contributor.userId })}
+        onPress={() => navigation.navigate('Profile', { userId: contributor.userId })}
       />
       {isOwnEntry && isPending && (
         <View style={styles.request}>

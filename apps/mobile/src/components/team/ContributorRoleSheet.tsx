@@ -40,7 +40,7 @@ export function ContributorRoleSheet({ projectId, member, onAdded, onClose }: Pr
               label="Role on this project"
               {...bindInput(field)}
               InputComponent={BottomSheetTextInput}
-              placeholder="Structural engineer"
+              placeholder="Such as Structural engineer"
               hint="They are asked to confirm before anyone else sees it."
               returnKeyType="send"
               onSubmitEditing={submit}
