@@ -8,6 +8,40 @@ CREATE TABLE follows (
 );
 CREATE INDEX ON follows (followee_id, follower_id);
 
+-- Counting a popular user's follows on each view would take longer with every follower.
+-- A user who has never been followed has no row.
+CREATE TABLE follower_counts (
+  user_id bigint PRIMARY KEY REFERENCES profiles ON DELETE CASCADE,
+  follower_count integer NOT NULL CHECK (follower_count >= 0)
+);
+
+-- Triggers also count the follows that a cascade deletes. Updating in id order prevents deadlocks.
+CREATE FUNCTION update_follower_counts() RETURNS trigger
+LANGUAGE plpgsql AS $$
+DECLARE
+  target_id bigint;
+BEGIN
+  FOR target_id IN SELECT followee_id FROM changed_follows ORDER BY followee_id LOOP
+    IF TG_OP = 'INSERT' THEN
+      INSERT INTO follower_counts (user_id, follower_count)
+      VALUES (target_id, 1)
+      ON CONFLICT (user_id) DO UPDATE SET follower_count = follower_counts.follower_count + 1;
+    ELSE
+      UPDATE follower_counts SET follower_count = follower_count - 1 WHERE user_id = target_id;
+    END IF;
+  END LOOP;
+  RETURN NULL;
+END;
+$$;
+
+CREATE TRIGGER count_inserted_follows AFTER INSERT ON follows
+REFERENCING NEW TABLE AS changed_follows
+FOR EACH STATEMENT EXECUTE FUNCTION update_follower_counts();
+
+CREATE TRIGGER count_deleted_follows AFTER DELETE ON follows
+REFERENCING OLD TABLE AS changed_follows
+FOR EACH STATEMENT EXECUTE FUNCTION update_follower_counts();
+
 CREATE TABLE blocks (
   blocker_id bigint NOT NULL REFERENCES profiles ON DELETE CASCADE,
   blocked_id bigint NOT NULL REFERENCES profiles ON DELETE CASCADE,

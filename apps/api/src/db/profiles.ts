@@ -31,7 +31,7 @@ const FIND_PROFILE = `
     profession, headline, location, credentials, is_public AS "isPublic", avatar_key AS "avatarKey",
     ${buildProfileAccessCondition('profiles', '$2')} AS "hasAccess",
     (SELECT count(*)::int FROM projects WHERE owner_id = $1) AS "projectCount",
-    (SELECT count(*)::int FROM follows WHERE followee_id = $1) AS "followerCount",
+    coalesce((SELECT follower_count FROM follower_counts WHERE user_id = $1), 0) AS "followerCount",
     (SELECT count(*)::int FROM follows WHERE follower_id = $1) AS "followingCount",
     EXISTS (SELECT FROM follows WHERE follower_id = $2 AND followee_id = $1) AS "isFollowing",
     (SELECT to_json(card) FROM (SELECT ${CARD_COLUMNS} FROM cards WHERE user_id = $1) AS card) AS card,
