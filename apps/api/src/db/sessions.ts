@@ -16,16 +16,23 @@ export async function insertSession(
   ]);
 }
 
-export async function findSessionByTokenHash(client: Queryable, tokenHash: Buffer): Promise<SessionRow | undefined> {
-  const { rows } = await client.query<SessionRow>({
-    name: 'findSessionByTokenHash',
-    text: `SELECT id, user_id AS "userId", last_used_at AS "lastUsedAt",
-                  EXISTS (SELECT FROM profiles WHERE profiles.user_id = sessions.user_id) AS "hasProfile"
-           FROM sessions
-           WHERE token_hash = $1`,
-    values: [tokenHash],
+// The subquery around $1 hides the array's length from the planner, which then reuses one plan.
+// "hasProfile" avoids EXISTS, which the planner may answer by hashing every profile.
+const FIND_SESSIONS = `
+  SELECT id, user_id AS "userId", last_used_at AS "lastUsedAt", encode(token_hash, 'hex') AS "tokenHash",
+    coalesce((SELECT true FROM profiles WHERE profiles.user_id = sessions.user_id), false) AS "hasProfile"
+  FROM sessions
+  WHERE token_hash = ANY ((SELECT $1::bytea[])::bytea[])`;
+
+/** Returns one result per hash, in order. */
+export async function findSessions(client: Queryable, tokenHashes: Buffer[]): Promise<(SessionRow | undefined)[]> {
+  const { rows } = await client.query<SessionRow & { tokenHash: string }>({
+    name: 'findSessions',
+    text: FIND_SESSIONS,
+    values: [tokenHashes],
   });
-  return rows[0];
+  const sessionsByHash = new Map(rows.map((row) => [row.tokenHash, row]));
+  return tokenHashes.map((tokenHash) => sessionsByHash.get(tokenHash.toString('hex')));
 }
 
 export async function updateSessionLastUsedAt(client: Queryable, sessionId: string, lastUsedAt: Date): Promise<void> {

@@ -1,14 +1,15 @@
 import type { NextFunction, Request, RequestHandler, Response } from 'express';
 import { HttpError } from '../lib/errors';
-import { findActiveSession } from '../services/sessions';
+import { createSessionFinder } from '../services/sessions';
 import type { ServerContext, Session } from '../types/context';
 
 const sessionsByRequest = new WeakMap<Request, Session>();
 
 /** Looks up the request's session, if it has one. Public routes also serve requests without one. */
 export function identifyRequest(context: ServerContext): RequestHandler {
+  const findActiveSession = createSessionFinder(context);
   return async (request, _response, next) => {
-    const session = await findActiveSession(context, request.headers.authorization);
+    const session = await findActiveSession(request.headers.authorization);
     if (session) sessionsByRequest.set(request, session);
     next();
   };

@@ -3,7 +3,7 @@ import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { LIMITS, REALTIME_PATH, UNAUTHORIZED_CLOSE_CODE } from '@tiebeam/contracts';
 import { WebSocketServer, type WebSocket } from 'ws';
-import { findActiveSession } from '../services/sessions';
+import { createSessionFinder } from '../services/sessions';
 import type { ServerContext } from '../types/context';
 import { Connection, GOING_AWAY_CLOSE_CODE, TRY_AGAIN_CLOSE_CODE } from './Connection';
 import { createRealtimeContext, type RealtimeContext } from './context';
@@ -39,6 +39,8 @@ async function registerConnection(context: RealtimeContext, connection: Connecti
 export async function startRealtimeServer(serverContext: ServerContext): Promise<RealtimeServer> {
   const context = createRealtimeContext(serverContext);
   const { connections, logger, messageWriter, presence, readQueue } = context;
+  // Uses the HTTP pool, so that a burst of handshakes does not delay messages.
+  const findActiveSession = createSessionFinder(serverContext);
   const deliveryQueue = createDeliveryQueue(context);
   const subscription = new EventSubscription(context, {
     onEvent: (event) => void deliveryQueue.addItem(event),
@@ -64,8 +66,7 @@ export async function startRealtimeServer(serverContext: ServerContext): Promise
     // Frames that the client sends before `ready` wait in the socket's buffer.
     webSocket.pause();
     try {
-      // Uses the HTTP pool, so that a burst of handshakes does not delay messages.
-      const session = await findActiveSession(serverContext, request.headers.authorization);
+      const session = await findActiveSession(request.headers.authorization);
       if (webSocket.readyState !== webSocket.OPEN) return;
       if (!session) webSocket.close(UNAUTHORIZED_CLOSE_CODE);
       else if (!subscription.isListening) webSocket.close(TRY_AGAIN_CLOSE_CODE);

@@ -4,11 +4,12 @@ import { runTransaction, type Queryable } from '../db/pool';
 import {
   deleteIdleSessions,
   deleteSession,
-  findSessionByTokenHash,
+  findSessions,
   insertSession,
   updateSessionLastUsedAt,
 } from '../db/sessions';
 import { upsertUser } from '../db/users';
+import { createBatchLoader } from '../lib/batchLoader';
 import { DAY_MS, HOUR_MS, subtractMilliseconds } from '../lib/time';
 import type { ServerContext, Session } from '../types/context';
 import { closeSessionSockets } from './chatAnnouncements';
@@ -17,6 +18,9 @@ const TOKEN_BYTE_COUNT = 32;
 const IDLE_TIMEOUT_MS = 90 * DAY_MS;
 // Recording every use would turn each read request into a write.
 const LAST_USE_WRITE_INTERVAL_MS = HOUR_MS;
+
+/** Returns the unexpired session of the bearer token in `authorizationHeader`, and records its use. */
+type SessionFinder = (authorizationHeader: string | undefined) => Promise<Session | undefined>;
 
 function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
@@ -30,21 +34,22 @@ export async function createSession(client: Queryable, email: string, now: Date)
   return { token, userId };
 }
 
-/** Returns the unexpired session of the bearer token in `authorizationHeader`, and records its use. */
-export async function findActiveSession(
-  { pool, clock }: ServerContext,
-  authorizationHeader: string | undefined,
-): Promise<Session | undefined> {
-  const token = authorizationHeader?.match(/^Bearer +(\S+)$/i)?.[1];
-  if (!token) return undefined;
-  const session = await findSessionByTokenHash(pool, hashToken(token));
-  if (!session) return undefined;
+/** Concurrent calls of the returned function share one statement. */
+export function createSessionFinder({ pool, clock }: ServerContext): SessionFinder {
+  const loadSession = createBatchLoader((tokenHashes: Buffer[]) => findSessions(pool, tokenHashes));
 
-  const now = clock.getDate();
-  const idleMs = now.getTime() - Date.parse(session.lastUsedAt);
-  if (idleMs >= IDLE_TIMEOUT_MS) return undefined;
-  if (idleMs >= LAST_USE_WRITE_INTERVAL_MS) await updateSessionLastUsedAt(pool, session.id, now);
-  return session;
+  return async (authorizationHeader) => {
+    const token = authorizationHeader?.match(/^Bearer +(\S+)$/i)?.[1];
+    if (!token) return undefined;
+    const session = await loadSession(hashToken(token));
+    if (!session) return undefined;
+
+    const now = clock.getDate();
+    const idleMs = now.getTime() - Date.parse(session.lastUsedAt);
+    if (idleMs >= IDLE_TIMEOUT_MS) return undefined;
+    if (idleMs >= LAST_USE_WRITE_INTERVAL_MS) await updateSessionLastUsedAt(pool, session.id, now);
+    return session;
+  };
 }
 
 export async function revokeSession({ pool }: ServerContext, session: Session): Promise<void> {
