@@ -1,12 +1,17 @@
 import { SOCKET_SILENCE_TIMEOUT_MS, UNAUTHORIZED_CLOSE_CODE, type ServerEvent } from '@tiebeam/contracts';
 import { encodeFrame, TRY_AGAIN_CLOSE_CODE, type Connection } from './Connection';
 
+export const MAX_CONNECTIONS_PER_USER = 20;
+
 /** The connections of this instance. */
 export class ConnectionRegistry {
   private readonly connectionsByUserId = new Map<string, Connection[]>();
 
+  /** Disconnects the user's oldest connections beyond MAX_CONNECTIONS_PER_USER. */
   addConnection(connection: Connection): void {
-    this.connectionsByUserId.set(connection.userId, [...this.listUserConnections(connection.userId), connection]);
+    const userConnections = [...this.listUserConnections(connection.userId), connection];
+    this.connectionsByUserId.set(connection.userId, userConnections);
+    for (const { webSocket } of userConnections.slice(0, -MAX_CONNECTIONS_PER_USER)) webSocket.terminate();
   }
 
   removeConnection(connection: Connection): void {
