@@ -5,7 +5,7 @@ import type { Queryable } from './pool';
 
 export type ReadableMedia = StoredMedia & { isPublic: boolean };
 
-const MEDIA_COLUMNS = `
+export const MEDIA_COLUMNS = `
   key, kind, content_type AS "contentType", size_bytes AS "sizeBytes", name, width, height,
   duration_seconds AS "durationSeconds", variant_sizes AS "variantSizes"`;
 
