@@ -45,7 +45,8 @@ CREATE TABLE messages (
   reply_to_id bigint,
   created_at timestamptz NOT NULL,
   deleted_at timestamptz,
-  UNIQUE (conversation_id, sequence),
+  -- With sender_id, unread messages are counted without reading the table.
+  UNIQUE (conversation_id, sequence) INCLUDE (sender_id),
   UNIQUE (sender_id, client_id)
 );
 CREATE INDEX ON messages (media_key) WHERE media_key IS NOT NULL;

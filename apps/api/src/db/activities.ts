@@ -1,5 +1,6 @@
 import type { Activity, ActivityKind } from '@tiebeam/contracts';
 import type { PageQuery } from '../lib/pagination';
+import { buildRowCount, MAX_BIGINT } from './paging';
 import { getFirstRow, type Queryable } from './pool';
 import { buildPostAccessCondition } from './postVisibility';
 import { buildProjectAccessCondition } from './projectVisibility';
@@ -124,19 +125,23 @@ export async function insertActivities(
   return rows;
 }
 
+const LIST_ACTIVITIES = `
+  SELECT ${ACTIVITY_COLUMNS}
+  FROM (
+    SELECT *
+    FROM activities
+    WHERE recipient_id = $1 AND id < $2 AND ${LISTED_CONDITION}
+    ORDER BY id DESC
+    LIMIT ${buildRowCount('$3')}
+  ) AS activities ${ACTIVITY_JOINS}
+  ORDER BY activities.id DESC`;
+
 export async function listActivities(client: Queryable, userId: string, page: PageQuery<string>): Promise<Activity[]> {
-  const { rows } = await client.query<Activity>(
-    `SELECT ${ACTIVITY_COLUMNS}
-     FROM (
-       SELECT *
-       FROM activities
-       WHERE recipient_id = $1 AND ($2::bigint IS NULL OR id < $2) AND ${LISTED_CONDITION}
-       ORDER BY id DESC
-       LIMIT $3
-     ) AS activities ${ACTIVITY_JOINS}
-     ORDER BY activities.id DESC`,
-    [userId, page.cursor, page.limit + 1],
-  );
+  const { rows } = await client.query<Activity>({
+    name: 'listActivities',
+    text: LIST_ACTIVITIES,
+    values: [userId, page.cursor ?? MAX_BIGINT, page.limit + 1],
+  });
   return rows;
 }
 

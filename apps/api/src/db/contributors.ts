@@ -1,5 +1,6 @@
 import type { Contribution, Contributor, ContributorInput } from '@tiebeam/contracts';
 import type { PageQuery } from '../lib/pagination';
+import { MAX_BIGINT } from './paging';
 import { getFirstRow, type Queryable } from './pool';
 import { buildUserSummaryColumns, buildUserSummaryJson } from './userSummaries';
 import { buildBlockCondition, buildProfileAccessCondition, buildProfileHiddenCondition } from './visibility';
@@ -61,7 +62,7 @@ const LIST_CONTRIBUTIONS = `
   JOIN profiles AS owner_profile ON owner_profile.user_id = projects.owner_id
   CROSS JOIN LATERAL (SELECT ${buildProfileAccessCondition('owner_profile', '$2')} AS is_granted) AS access
   WHERE contributors.user_id = $1 AND contributors.state = 'confirmed'
-    AND contributors.id < coalesce($3, 9223372036854775807)
+    AND contributors.id < $3
     AND NOT ${buildProfileHiddenCondition('owner_profile', '$1')}
     AND (access.is_granted OR $1 = $2)
   ORDER BY contributors.id DESC
@@ -76,7 +77,7 @@ export async function listContributions(
   const { rows } = await client.query<Contribution>({
     name: 'listContributions',
     text: LIST_CONTRIBUTIONS,
-    values: [userId, viewerId, page.cursor, page.limit + 1],
+    values: [userId, viewerId, page.cursor ?? MAX_BIGINT, page.limit + 1],
   });
   return rows;
 }

@@ -1,6 +1,7 @@
 import type { FollowListKind, Person } from '@tiebeam/contracts';
 import type { PageQuery } from '../lib/pagination';
 import { buildPersonJson } from './people';
+import { buildRowCount, MAX_BIGINT } from './paging';
 import type { Queryable } from './pool';
 import { buildSearchMatchCondition, buildSubstringPattern } from './searchTerms';
 
@@ -49,18 +50,19 @@ export async function listFollows(
 ): Promise<FollowRow[]> {
   const { ownerColumn, personColumn } = LIST_COLUMNS[kind];
   // OFFSET 0 makes the planner read the follows in order and stop at a full page, instead of sorting all matches.
-  const { rows } = await client.query<FollowRow>(
-    `SELECT follow_id AS "followId", ${buildPersonJson('$2')} AS person
-     FROM follows, LATERAL (
-       SELECT *
-       FROM profiles
-       WHERE user_id = follows.${personColumn} AND ${buildSearchMatchCondition('$3::text[]', '$2')}
-       OFFSET 0
-     ) AS profiles
-     WHERE ${ownerColumn} = $1 AND ($4::bigint IS NULL OR follow_id < $4)
-     ORDER BY follow_id DESC
-     LIMIT $5`,
-    [ownerId, viewerId, terms.map(buildSubstringPattern), page.cursor, page.limit + 1],
-  );
+  const { rows } = await client.query<FollowRow>({
+    name: `listFollows:${kind}`,
+    text: `SELECT follow_id AS "followId", ${buildPersonJson('$2')} AS person
+           FROM follows, LATERAL (
+             SELECT *
+             FROM profiles
+             WHERE user_id = follows.${personColumn} AND ${buildSearchMatchCondition('$3::text[]', '$2')}
+             OFFSET 0
+           ) AS profiles
+           WHERE ${ownerColumn} = $1 AND follow_id < $4
+           ORDER BY follow_id DESC
+           LIMIT ${buildRowCount('$5')}`,
+    values: [ownerId, viewerId, terms.map(buildSubstringPattern), page.cursor ?? MAX_BIGINT, page.limit + 1],
+  });
   return rows;
 }

@@ -1,5 +1,6 @@
 import type { NewRecommendation, Recommendation, RecommendationInput } from '@tiebeam/contracts';
 import type { PageQuery } from '../lib/pagination';
+import { MAX_BIGINT } from './paging';
 import type { Queryable } from './pool';
 import { buildHiddenBySubjectCondition, buildRecommendationAccessCondition } from './recommendationVisibility';
 import { buildUserSummaryJson } from './userSummaries';
@@ -15,8 +16,6 @@ const LIST_RECOMMENDATIONS = `
   WHERE subject_id = $1 AND id < $3 AND ${buildRecommendationAccessCondition('recommendations', '$2')}
   ORDER BY id DESC
   LIMIT $4`;
-
-const MAX_BIGINT = '9223372036854775807';
 
 export async function listRecommendations(
   client: Queryable,
