@@ -1,13 +1,20 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
-import { normalizePastedText } from './text';
+import { normalizeNumericText, normalizePastedText } from './text';
 
 const EMAIL_ERROR = 'Enter an e-mail address, like name@example.com.';
 const CODE_ERROR = 'Enter the six-digit code from the e-mail.';
 
+/** Mail and contact apps copy an address as "Name <address>" or as "mailto:address". */
+function extractEmailAddress(text: string): string {
+  return normalizePastedText(text)
+    .replace(/^[^<@]*<([^<>]+)>$/, '$1')
+    .replace(/^mailto:/i, '');
+}
+
 export const emailSchema = z
   .string(EMAIL_ERROR)
-  .overwrite(normalizePastedText)
+  .overwrite(extractEmailAddress)
   .max(LIMITS.addressLength, { error: EMAIL_ERROR, abort: true })
   .regex(z.regexes.html5Email, EMAIL_ERROR)
   .regex(/@.+\..{2,}$/, EMAIL_ERROR);
@@ -16,7 +23,7 @@ export const codeRequestSchema = z.object({ email: emailSchema.toLowerCase() });
 
 export const signInCodeSchema = z
   .string(CODE_ERROR)
-  .overwrite((code) => normalizePastedText(code).replace(/[\s-]/g, ''))
+  .overwrite((code) => normalizeNumericText(code).replace(/[\s-]/g, ''))
   .regex(/^\d+$/, CODE_ERROR)
   .length(LIMITS.signInCodeLength, CODE_ERROR);
 

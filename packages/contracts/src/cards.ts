@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { emailSchema } from './auth';
 import { LIMITS } from './limits';
 import { mediaKeySchema } from './media';
-import { createClearableSchema, createLineSchema, normalizePastedText } from './text';
+import { createClearableSchema, createLineSchema, normalizePastedText, removeInvisibleMarks } from './text';
 
 export const CARD_TEMPLATES = [1, 2, 3, 4] as const;
 export type CardTemplate = (typeof CARD_TEMPLATES)[number];
@@ -26,7 +26,9 @@ const websiteSchema = z
     ),
   );
 
-const phoneSchema = createLineSchema(LIMITS.phoneLength).regex(/\p{Nd}/u, 'Enter a phone number.');
+const phoneSchema = createLineSchema(LIMITS.phoneLength)
+  .overwrite(removeInvisibleMarks)
+  .regex(/\p{Nd}/u, 'Enter a phone number.');
 
 export const cardInputSchema = z.object({
   template: z.literal(CARD_TEMPLATES, 'Choose a template.'),
@@ -46,6 +48,8 @@ export type CardInput = z.infer<typeof cardInputSchema>;
 
 /** The card as its owner edits it, hidden values included. */
 export type Card = Required<CardInput>;
+
+export type OwnCard = Card & { userId: string };
 
 export const DEFAULT_CARD: Card = {
   template: 1,

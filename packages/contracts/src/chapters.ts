@@ -3,23 +3,25 @@ import { clientIdSchema, idSchema, type roleInputSchema } from './common';
 import type { UserSummary } from './display';
 import { LIMITS } from './limits';
 import { fileNameSchema, mediaKeySchema } from './media';
-import { handleSchema } from './profiles';
+import { extractLinkedHandle, handleSchema } from './profiles';
 import { createLineSchema, createOptionalTextSchema, createTextSchema } from './text';
 
 export const chapterInputSchema = z.object({
   name: createLineSchema(LIMITS.nameLength).min(1, 'Enter a name.'),
   description: createOptionalTextSchema(createTextSchema(LIMITS.descriptionLength)),
-  clientId: clientIdSchema.optional(),
+  clientId: clientIdSchema,
 });
 export type ChapterInput = z.infer<typeof chapterInputSchema>;
 
-export const chapterInvitationInputSchema = z.object({ handle: handleSchema });
+export const chapterInvitationInputSchema = z.object({
+  handle: z.string('Enter a username.').overwrite(extractLinkedHandle).pipe(handleSchema),
+});
 
 export const chapterFileInputSchema = z.object({
   storageKey: mediaKeySchema,
   name: fileNameSchema,
   previousRevisionId: idSchema.nullish(),
-  clientId: clientIdSchema.optional(),
+  clientId: clientIdSchema,
 });
 export type ChapterFileInput = z.infer<typeof chapterFileInputSchema>;
 

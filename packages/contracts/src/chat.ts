@@ -1,12 +1,19 @@
+import { z } from 'zod';
 import type { UserSummary } from './display';
 import type { Media } from './media';
 
 export const DELETED_USER_NAME = 'Deleted user';
+export const UNNAMED_GROUP_TITLE = 'Group chat';
 
-export type MessageKind = 'text' | 'photo' | 'video' | 'file' | 'sharedPost' | 'sharedProject';
+export const messageKindSchema = z.enum(['text', 'photo', 'video', 'file', 'sharedPost', 'sharedProject']);
+export type MessageKind = z.infer<typeof messageKindSchema>;
 export type SharedKind = 'sharedPost' | 'sharedProject';
-export type GroupPolicy = 'admins' | 'all';
-export type MuteDuration = 'hour' | 'day' | 'week' | 'indefinite';
+
+export const groupPolicySchema = z.enum(['admins', 'all'], 'Choose admins only or everyone.');
+export type GroupPolicy = z.infer<typeof groupPolicySchema>;
+
+export const muteDurationSchema = z.enum(['hour', 'day', 'week', 'indefinite'], 'Choose how long to mute.');
+export type MuteDuration = z.infer<typeof muteDurationSchema>;
 
 /** The `mutedUntil` of a conversation that is muted until the user unmutes it. */
 export const INDEFINITE_MUTE_END = '9999-12-31T00:00:00.000Z';

@@ -1,12 +1,20 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
-import { createClearableSchema, normalizePastedText } from './text';
+import { createClearableSchema, createTextSchema, normalizeNumericText, normalizePastedText } from './text';
 
 /** A positive integer of at most 18 digits, which always fits PostgreSQL's bigint. */
 export const idSchema = z.string('Choose an item.').regex(/^[1-9]\d{0,17}$/, 'That item does not exist.');
 
-/** The client's idempotency key for a create request. */
-export const clientIdSchema = z.guid('clientId must be a UUID.').toLowerCase();
+/** The client's optional idempotency key for a create request. Null counts as omitted. */
+export const clientIdSchema = z
+  .guid('clientId must be a UUID.')
+  .toLowerCase()
+  .nullable()
+  .transform((clientId) => clientId ?? undefined)
+  .optional();
+
+/** The text of a search field. */
+export const searchQuerySchema = createTextSchema(LIMITS.nameLength).overwrite(normalizePastedText);
 
 /** The body that changes a role in a Chapter or a group. */
 export const roleInputSchema = z.object({ role: z.enum(['admin', 'member'], 'role must be admin or member.') });
@@ -22,7 +30,7 @@ function formatYearError(): string {
 /** Accepts a number, or the digits as typed into a form. */
 export const optionalYearSchema = createClearableSchema(
   z.preprocess(
-    (value) => (typeof value === 'string' ? Number(normalizePastedText(value)) : value),
+    (value) => (typeof value === 'string' ? Number(normalizeNumericText(value)) : value),
     z
       .int({ error: formatYearError })
       .refine((year) => year >= LIMITS.minYear && year <= getMaxYear(), { error: formatYearError }),

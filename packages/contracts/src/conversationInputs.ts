@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { clientIdSchema, idSchema } from './common';
+import { groupPolicySchema, muteDurationSchema } from './chat';
+import { clientIdSchema, idSchema, searchQuerySchema } from './common';
 import { LIMITS } from './limits';
 import { mediaKeySchema } from './media';
 import { createLineSchema } from './text';
@@ -7,7 +8,6 @@ import { createLineSchema } from './text';
 export const GROUP_SIZE_ERROR = `A group has ${LIMITS.minGroupSize} to ${LIMITS.maxGroupSize} members, including you.`;
 
 const groupNameSchema = createLineSchema(LIMITS.nameLength).min(1, 'Enter a group name.');
-const policySchema = z.enum(['admins', 'all'], 'Choose admins only or everyone.');
 const userIdsSchema = z
   .array(idSchema, 'Choose who to add.')
   .min(1, 'Choose who to add.')
@@ -19,22 +19,20 @@ export const conversationInputSchema = z.object({
   kind: z.enum(['direct', 'group'], 'kind must be direct or group.'),
   userIds: userIdsSchema,
   name: groupNameSchema.nullish(),
-  clientId: clientIdSchema.optional(),
+  clientId: clientIdSchema,
 });
 export type ConversationInput = z.infer<typeof conversationInputSchema>;
 
 export const groupUpdateSchema = z.object({
   name: groupNameSchema.nullish(),
   photoKey: mediaKeySchema.nullish(),
-  addPolicy: policySchema.optional(),
-  editPolicy: policySchema.optional(),
+  addPolicy: groupPolicySchema.optional(),
+  editPolicy: groupPolicySchema.optional(),
 });
 export type GroupUpdate = z.infer<typeof groupUpdateSchema>;
 
 export const participantsInputSchema = z.object({ userIds: userIdsSchema });
 
-export const muteInputSchema = z.object({
-  duration: z.enum(['hour', 'day', 'week', 'indefinite'], 'Choose how long to mute.'),
-});
+export const muteInputSchema = z.object({ duration: muteDurationSchema });
 
-export const conversationQuerySchema = z.object({ query: createLineSchema(LIMITS.nameLength).default('') });
+export const conversationQuerySchema = z.object({ query: searchQuerySchema.default('') });

@@ -1,3 +1,5 @@
+import { normalizeNumericText } from './text';
+
 /** The fields of a profile that every viewer may see. `avatarUrl` is relative to the server's address. */
 export type UserSummary = { userId: string; handle: string; displayName: string; avatarUrl: string | null };
 
@@ -35,7 +37,7 @@ export function formatCount(count: number, singularNoun: string): string {
 
 /** Keeps what a dialler needs: "+44 (0)20 7946 0000 ext. 12" gives "tel:+442079460000;ext=12". */
 export function buildPhoneUrl(phone: string): string {
-  const [number = '', extension] = phone.normalize('NFKC').split(/(?:ext\w*\.?|x|#)\s*(\d+)\s*$/i);
+  const [number = '', extension] = normalizeNumericText(phone).split(/(?:ext\w*\.?|x|#)\s*(\d+)\s*$/i);
   const dialledNumber = number.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/[^\d+]/g, '');
   return extension ? `tel:${dialledNumber};ext=${extension}` : `tel:${dialledNumber}`;
 }

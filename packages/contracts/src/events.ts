@@ -21,7 +21,7 @@ export const eventInputSchema = z
     endsAt: eventTimeSchema,
     location: createOptionalTextSchema(createLineSchema(LIMITS.nameLength)),
     notes: createOptionalTextSchema(createTextSchema(LIMITS.descriptionLength)),
-    clientId: clientIdSchema.optional(),
+    clientId: clientIdSchema,
   })
   .refine((event) => Date.parse(event.endsAt) > Date.parse(event.startsAt), {
     path: ['endsAt'],

@@ -1,11 +1,11 @@
 import { z } from 'zod';
+import { searchQuerySchema } from './common';
 import type { UserSummary } from './display';
-import { LIMITS } from './limits';
-import { professionSchema, type Profession } from './profiles';
-import { createClearableSchema, createTextSchema, normalizePastedText } from './text';
+import { extractLinkedHandle, professionSchema, type Profession } from './profiles';
+import { createClearableSchema } from './text';
 
 export const peopleFilterSchema = z.object({
-  query: createTextSchema(LIMITS.nameLength).transform(normalizePastedText).default(''),
+  query: searchQuerySchema.overwrite(extractLinkedHandle).default(''),
   profession: createClearableSchema(professionSchema),
 });
 export type PeopleFilter = z.infer<typeof peopleFilterSchema>;

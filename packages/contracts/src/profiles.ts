@@ -5,7 +5,13 @@ import { joinDetails, type UserSummary } from './display';
 import { LIMITS } from './limits';
 import { mediaKeySchema } from './media';
 import type { Project } from './projects';
-import { createClearableSchema, createLineSchema, createOptionalTextSchema, normalizePastedText } from './text';
+import {
+  createClearableSchema,
+  createLineSchema,
+  createOptionalTextSchema,
+  normalizeNumericText,
+  normalizePastedText,
+} from './text';
 
 export const professionSchema = z.enum(['architect', 'engineer', 'contractor', 'other'], 'Choose your profession.');
 export type Profession = z.infer<typeof professionSchema>;
@@ -31,9 +37,14 @@ export const handleSchema = z
   .max(LIMITS.maxHandleLength, HANDLE_ERROR)
   .regex(/^[a-z0-9_]+$/, HANDLE_ERROR);
 
+/** Returns the handle in a pasted profile link, and any other text unchanged. */
+export function extractLinkedHandle(text: string): string {
+  return /\/u\/(\w+)(?:[/?#]|$)/.exec(text.trim())?.[1] ?? text;
+}
+
 const DATE_ERROR = 'Enter a date, like 2030-06-30.';
 
-const calendarDateSchema = z.string(DATE_ERROR).overwrite(normalizePastedText).pipe(z.iso.date(DATE_ERROR));
+const calendarDateSchema = z.string(DATE_ERROR).overwrite(normalizeNumericText).pipe(z.iso.date(DATE_ERROR));
 
 const credentialSchema = z.object({
   name: createLineSchema(LIMITS.titleLength).min(1, 'Enter the credential, or remove it.'),
@@ -75,12 +86,12 @@ export const profileInputSchema = z.object({
   location: createOptionalTextSchema(createLineSchema(LIMITS.nameLength)),
   avatarKey: mediaKeySchema.nullish(),
   credentials: z
-    .array(credentialSchema)
+    .array(credentialSchema, 'credentials must be a list.')
     .max(LIMITS.credentialCount, `List up to ${LIMITS.credentialCount} credentials.`)
     .nullable()
     .transform((credentials) => credentials ?? [])
     .optional(),
-  isPublic: z.boolean().optional(),
+  isPublic: z.boolean('isPublic must be true or false.').optional(),
 });
 export type ProfileInput = z.infer<typeof profileInputSchema>;
 

@@ -27,11 +27,13 @@ export function createProjectPhotosSchema<Item>(itemSchema: z.ZodType<Item>): z.
 
 export const projectInputSchema = projectFieldsSchema.extend({
   photoKeys: createProjectPhotosSchema(mediaKeySchema),
-  clientId: clientIdSchema.optional(),
+  clientId: clientIdSchema,
 });
 export type ProjectInput = z.infer<typeof projectInputSchema>;
 
-export const projectOrderSchema = z.object({ projectIds: z.array(idSchema).max(LIMITS.projectCount) });
+export const projectOrderSchema = z.object({
+  projectIds: z.array(idSchema, 'projectIds must be a list of project ids.').max(LIMITS.projectCount),
+});
 
 const PORTFOLIO_SELECTION_ERROR = `Choose 1 to ${LIMITS.portfolioProjectCount} projects.`;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Message } from './chat';
+import { messageKindSchema, type Message } from './chat';
 import { idSchema } from './common';
 import { LIMITS } from './limits';
 import { mediaKeySchema } from './media';
@@ -16,7 +16,7 @@ const sendEventSchema = z.object({
   type: z.literal('send'),
   clientId: createLineSchema(LIMITS.nameLength).min(1, 'clientId is required.'),
   conversationId: idSchema,
-  kind: z.enum(['text', 'photo', 'video', 'file', 'sharedPost', 'sharedProject']),
+  kind: messageKindSchema,
   body: messageBodySchema.nullish(),
   mediaKey: mediaKeySchema.nullish(),
   refId: idSchema.nullish(),

@@ -2,16 +2,25 @@ import { z } from 'zod';
 
 const CONTROL_CHARACTER = /[\p{Cc}\u2028\u2029]/u;
 const UNPAIRED_SURROGATE = /\p{Cs}/u;
+const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
+
+// Arabic-Indic, Persian, Devanagari and Bengali, each from 0 to 9.
+const LOCALIZED_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९০১২৩৪৫৬৭৮৯';
+const LOCALIZED_DIGIT = new RegExp(`[${LOCALIZED_DIGITS}]`, 'g');
 
 export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
-/** Trimmed text that may span lines. PostgreSQL can store neither NUL nor an unpaired surrogate. */
+/**
+ * Trimmed text that may span lines. Text without a visible character counts as empty.
+ * PostgreSQL can store neither NUL nor an unpaired surrogate.
+ */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string('Fill in this field.')
     .trim()
+    .overwrite((text) => (VISIBLE_CHARACTER.test(text) ? text : ''))
     .refine(
       (text) => countCharacters(text) <= maxLength,
       `Use ${maxLength.toLocaleString('en-US')} characters or fewer.`,
@@ -42,13 +51,17 @@ export function createClearableSchema<Value>(schema: z.ZodType<Value>): z.ZodOpt
     .optional();
 }
 
-/**
- * Maps full-width characters to ASCII and removes the invisible direction and zero-width marks
- * that mail and contact apps add to copied addresses, numbers and codes.
- */
+/** Removes the direction and zero-width marks that mail and contact apps add to copied text. */
+export function removeInvisibleMarks(text: string): string {
+  return text.replace(/\p{Cf}/gu, '').trim();
+}
+
+/** Maps full-width characters to ASCII and removes invisible marks, for addresses, handles and search terms. */
 export function normalizePastedText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
-    .trim();
+  return removeInvisibleMarks(text.normalize('NFKC'));
+}
+
+/** Like `normalizePastedText`, and also maps the digits of localized number pads to ASCII. */
+export function normalizeNumericText(text: string): string {
+  return normalizePastedText(text).replace(LOCALIZED_DIGIT, (digit) => String(LOCALIZED_DIGITS.indexOf(digit) % 10));
 }
