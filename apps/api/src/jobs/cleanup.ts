@@ -1,4 +1,4 @@
-import { deleteExpiredMedia } from '../services/media';
+import { deleteExpiredMedia } from '../services/mediaCleanup';
 import { deleteExpiredSessions } from '../services/sessions';
 import { deleteExpiredSignInAttempts } from '../services/signIn';
 import type { ServerContext } from '../types/context';

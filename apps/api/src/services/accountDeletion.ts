@@ -7,7 +7,7 @@ import { findUserEmail } from '../db/users';
 import { removeUserFromChapters } from './chapterDeparture';
 import { announceSharedItemDeletion, closeUserSockets } from './chatAnnouncements';
 import { removeUserFromChats } from './chatRemoval';
-import { deleteUserMedia } from './media';
+import { deleteUserMedia } from './mediaCleanup';
 
 /** Deletes everything of the user's except their message text and Chapter files. Idempotent. */
 export async function deleteAccount(pool: Pool, userId: string): Promise<void> {

@@ -2,7 +2,8 @@ import type { ChapterRole } from '@tiebeam/contracts';
 import { findMembership } from '../db/chapterMembers';
 import { lockChapter } from '../db/chapters';
 import type { Queryable } from '../db/pool';
-import { createNotFoundError, HttpError } from '../lib/errors';
+import { createNotFoundError, type HttpError } from '../lib/errors';
+import { createForbiddenError } from './errors';
 
 export function createChapterNotFoundError(): HttpError {
   return createNotFoundError('This Chapter is no longer available.');
@@ -12,7 +13,7 @@ export function createChapterNotFoundError(): HttpError {
 export async function requireChapterMember(client: Queryable, chapterId: string, userId: string): Promise<ChapterRole> {
   const membership = await findMembership(client, chapterId, userId);
   if (!membership) throw createChapterNotFoundError();
-  if (membership.state === 'invited') throw new HttpError(403, 'forbidden', 'Accept the invitation first.');
+  if (membership.state === 'invited') throw createForbiddenError('Accept the invitation first.');
   return membership.role;
 }
 
@@ -20,5 +21,5 @@ export async function requireChapterMember(client: Queryable, chapterId: string,
 export async function lockChapterAsAdmin(client: Queryable, chapterId: string, userId: string): Promise<void> {
   await lockChapter(client, chapterId);
   const role = await requireChapterMember(client, chapterId, userId);
-  if (role !== 'admin') throw new HttpError(403, 'forbidden', 'Only an admin of this Chapter can do that.');
+  if (role !== 'admin') throw createForbiddenError('Only an admin of this Chapter can do that.');
 }

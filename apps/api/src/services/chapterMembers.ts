@@ -19,6 +19,7 @@ import type { ServerContext } from '../types/context';
 import { recordActivity } from './activity';
 import { lockChapterAsAdmin, requireChapterMember } from './chapterAccess';
 import { getChapter } from './chapters';
+import { createBlockedError, createLastAdminError } from './errors';
 import { resolveHandle } from './handles';
 
 export async function getMember(
@@ -59,7 +60,7 @@ export async function inviteMember(
     if (membership?.state === 'active') throw new HttpError(409, 'already_member', 'That person is already a member.');
     if (membership) throw new HttpError(409, 'already_invited', 'That person is already invited.');
     if (!(await lockInvitableProfile(client, inviteeId, adminId))) {
-      throw new HttpError(403, 'blocked', "You can't invite that person.");
+      throw createBlockedError('You cannot invite that person.');
     }
 
     const now = context.clock.getDate();
@@ -104,7 +105,7 @@ export async function changeMemberRole(
 
     await updateMemberRole(client, chapterId, memberId, role);
     if ((await countAdmins(client, chapterId)) === 0) {
-      throw new HttpError(409, 'last_admin', 'Make someone else an admin first.');
+      throw createLastAdminError();
     }
     return { ...member, role };
   });

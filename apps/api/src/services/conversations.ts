@@ -22,11 +22,12 @@ import {
 } from '../db/participants';
 import { runTransaction, type Queryable } from '../db/pool';
 import { publishRealtimeEvents } from '../db/realtimeEvents';
-import { createNotFoundError, HttpError } from '../lib/errors';
+import { createNotFoundError, type HttpError } from '../lib/errors';
 import { buildPage, type PageQuery } from '../lib/pagination';
 import { DAY_MS, HOUR_MS } from '../lib/time';
 import type { ServerContext } from '../types/context';
 import { announceChangeToUser, announceConversationChanges } from './chatAnnouncements';
+import { createBlockedError, createFieldError } from './errors';
 
 const MUTE_DURATIONS_MS = { hour: HOUR_MS, day: DAY_MS, week: 7 * DAY_MS };
 
@@ -35,7 +36,7 @@ export function createConversationNotFoundError(): HttpError {
 }
 
 export function createGroupSizeError(): HttpError {
-  return new HttpError(422, 'group_size', GROUP_SIZE_ERROR, { fields: { userIds: GROUP_SIZE_ERROR } });
+  return createFieldError('group_size', 'userIds', GROUP_SIZE_ERROR);
 }
 
 export async function getConversation(
@@ -68,7 +69,7 @@ export async function requireReachableUsers(client: Queryable, callerId: string,
   const peers = await lockPeerProfiles(client, userIds, callerId);
   if (peers.length < userIds.length) throw createNotFoundError('Someone you chose is no longer on Tiebeam.');
   if (peers.some((peer) => peer.isBlocked)) {
-    throw new HttpError(403, 'blocked', 'You can’t chat with someone you chose.');
+    throw createBlockedError('You cannot chat with someone you chose.');
   }
 }
 
@@ -79,8 +80,7 @@ function buildNewConversation(createdBy: string, userIds: string[], input: Conve
     return { kind: 'group', createdBy, clientId: input.clientId, name: input.name };
   }
   if (userIds.length !== 2) {
-    const message = 'Choose one other person to message.';
-    throw new HttpError(422, 'invalid_input', message, { fields: { userIds: message } });
+    throw createFieldError('invalid_input', 'userIds', 'Choose one other person to message.');
   }
   return { kind: 'direct', createdBy, pairKey: userIds.toSorted().join(':') };
 }
@@ -96,9 +96,11 @@ export async function createConversation(
   const now = clock.getDate();
 
   return runTransaction(pool, async (client) => {
-    await requireReachableUsers(client, creatorId, userIds);
     const insertedId = await insertConversation(client, newConversation, now);
     const isCreated = insertedId !== undefined;
+    // A repeated clientId returns its group even after a member blocked the creator or deleted their account.
+    if (isCreated || input.kind === 'direct') await requireReachableUsers(client, creatorId, userIds);
+
     const conversationId = insertedId ?? (await getExistingConversationId(client, newConversation));
     if (isCreated) await insertParticipants(client, conversationId, userIds, now);
 

@@ -6,7 +6,7 @@ import { HttpError } from '../lib/errors';
 import { buildPage, type PageQuery } from '../lib/pagination';
 import type { ServerContext } from '../types/context';
 import { recordActivity } from './activity';
-import { requireUnblockedProfile } from './people';
+import { requireUnblockedProfile } from './blocks';
 import { canViewProfile } from './profiles';
 
 /** Idempotent. A private profile can be followed, and becomes visible once its owner follows back. */

@@ -9,18 +9,19 @@ import {
 import { lockConversations, updateGroupFields } from '../db/conversations';
 import { insertParticipants, updateParticipantRole } from '../db/participants';
 import { runTransaction, type Queryable } from '../db/pool';
-import { createNotFoundError, HttpError } from '../lib/errors';
+import { createNotFoundError } from '../lib/errors';
 import type { ServerContext } from '../types/context';
 import { announceChangeToUser, announceConversationChanges } from './chatAnnouncements';
 import { leaveConversations } from './chatRemoval';
 import { createGroupSizeError, getConversation, requireReachableUsers } from './conversations';
+import { createForbiddenError, createLastAdminError } from './errors';
 import { requireOwnMedia } from './media';
 
 /** Locks a group of the caller until the transaction ends, and returns it. */
 async function lockGroup(client: Queryable, groupId: string, callerId: string, now: Date): Promise<ConversationDetail> {
   await lockConversations(client, [groupId]);
   const conversation = await getConversation(client, groupId, callerId, now);
-  if (conversation.kind !== 'group') throw new HttpError(403, 'forbidden', 'You can only do that in a group chat.');
+  if (conversation.kind !== 'group') throw createForbiddenError('You can only do that in a group chat.');
   return conversation;
 }
 
@@ -33,7 +34,7 @@ function getParticipant(group: ConversationDetail, userId: string): Participant 
 /** `action` completes the sentence "Only admins can …". */
 function requirePermission(group: ConversationDetail, callerId: string, policy: GroupPolicy, action: string): void {
   if (!isAllowedByPolicy(policy, getParticipant(group, callerId).role)) {
-    throw new HttpError(403, 'forbidden', `Only admins can ${action}.`);
+    throw createForbiddenError(`Only admins can ${action}.`);
   }
 }
 
@@ -99,7 +100,7 @@ export async function changeParticipantRole(
     const target = getParticipant(group, userId);
     const hasOtherAdmin = group.participants.some((member) => member !== target && member.role === 'admin');
     if (role === 'member' && !hasOtherAdmin) {
-      throw new HttpError(422, 'last_admin', 'Make someone else an admin first.');
+      throw createLastAdminError();
     }
 
     await updateParticipantRole(client, groupId, userId, role);

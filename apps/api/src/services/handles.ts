@@ -6,6 +6,7 @@ import type { Queryable } from '../db/pool';
 import { createNotFoundError, HttpError } from '../lib/errors';
 import { DAY_MS, subtractMilliseconds } from '../lib/time';
 import type { ServerContext } from '../types/context';
+import { createFieldError } from './errors';
 
 const SUFFIX_DIGIT_COUNT = 5;
 const MAX_BASE_LENGTH = LIMITS.maxHandleLength - SUFFIX_DIGIT_COUNT - 1;
@@ -40,7 +41,7 @@ export async function retireHandle(client: Queryable, userId: string, formerHand
   const windowStart = subtractMilliseconds(now, LIMITS.handleChangeWindowDays * DAY_MS);
   if ((await countHandleChanges(client, userId, windowStart)) >= LIMITS.handleChangeCount) {
     const message = `You can change your username ${LIMITS.handleChangeCount} times in ${LIMITS.handleChangeWindowDays} days.`;
-    throw new HttpError(422, 'handle_change_limit', message, { fields: { handle: message } });
+    throw createFieldError('handle_change_limit', 'handle', message);
   }
   await insertHandleChange(client, formerHandle, now);
 }

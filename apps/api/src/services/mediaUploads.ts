@@ -8,7 +8,8 @@ import { processPhoto } from '../lib/photoProcessing';
 import { processVideo } from '../lib/videoProcessing';
 import type { ServerContext } from '../types/context';
 import type { ProcessedMedia } from '../types/media';
-import { buildVariantObjectName, confirmUpload } from './media';
+import { buildVariantObjectName } from './media';
+import { confirmUpload } from './mediaCleanup';
 
 /** `filePath` is in a temporary directory of its own, which also receives the processed files. */
 type Upload = { kind: MediaKind; filePath: string; fileName: string };

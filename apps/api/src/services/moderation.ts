@@ -2,6 +2,7 @@ import type { ReportTargetKind } from '@tiebeam/contracts';
 import type { Pool } from 'pg';
 import { findProjectOwnerId, updateSuspension } from '../db/moderation';
 import { runTransaction, type Queryable } from '../db/pool';
+import { deleteRecommendationRow } from '../db/recommendations';
 import { closeTargetReports } from '../db/reports';
 import { deleteUserSessions } from '../db/sessions';
 import { lockUser } from '../db/users';
@@ -9,13 +10,12 @@ import { closeUserSockets } from './chatAnnouncements';
 import { removeMessage } from './chatRemoval';
 import { removePost } from './posts';
 import { removeProject } from './projects';
-import { removeRecommendation } from './recommendations';
 
 export type ContentKind = Exclude<ReportTargetKind, 'profile'>;
 
 async function removeTarget(client: Queryable, kind: ContentKind, id: string, now: Date): Promise<boolean> {
   if (kind === 'post') return removePost(client, id);
-  if (kind === 'recommendation') return removeRecommendation(client, id);
+  if (kind === 'recommendation') return deleteRecommendationRow(client, id);
   if (kind === 'message') return removeMessage(client, id, now);
 
   const ownerId = await findProjectOwnerId(client, id);

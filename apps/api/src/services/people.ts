@@ -1,11 +1,8 @@
 import type { Page, PeopleFilter, Person, Profession, SuggestedPerson } from '@tiebeam/contracts';
 import { listMatchingPeople } from '../db/peopleSearch';
 import type { Queryable } from '../db/pool';
-import { findProfileAccess, type ProfileAccess } from '../db/profiles';
 import { parseSearchTerms } from '../db/searchTerms';
 import { listSuggestions, type SuggestionCursor } from '../db/suggestions';
-import { lockUsers } from '../db/users';
-import { createNotFoundError, HttpError } from '../lib/errors';
 import { buildPage, type PageQuery } from '../lib/pagination';
 
 /** The cursor is the number of results on the previous pages. */
@@ -29,20 +26,4 @@ export async function getSuggestionPage(
 ): Promise<Page<SuggestedPerson>> {
   const people = await listSuggestions(client, viewerId, profession, page);
   return buildPage(people, page.limit, (person) => [person.sharedChapterCount, person.userId]);
-}
-
-/**
- * Guards a write of `actorId` that concerns `targetId`: throws 404 for a missing profile and 403 for a block.
- * Both checks stay valid until the transaction of `client` ends.
- */
-export async function requireUnblockedProfile(
-  client: Queryable,
-  actorId: string,
-  targetId: string,
-): Promise<ProfileAccess> {
-  await lockUsers(client, [actorId, targetId]);
-  const access = await findProfileAccess(client, targetId, actorId);
-  if (!access) throw createNotFoundError('This profile is not available.');
-  if (access.isBlocked) throw new HttpError(403, 'blocked', 'This person is not available.');
-  return access;
 }

@@ -18,6 +18,7 @@ import { createNotFoundError, HttpError } from '../lib/errors';
 import { buildPage, type PageQuery } from '../lib/pagination';
 import type { ServerContext } from '../types/context';
 import { announceSharedItemDeletion } from './chatAnnouncements';
+import { createForbiddenError } from './errors';
 import { requireOwnMedia } from './media';
 import { canViewProfile } from './profiles';
 
@@ -35,7 +36,7 @@ export async function getProject(
 
 export async function getOwnProject(client: Queryable, projectId: string, userId: string): Promise<ProjectDetail> {
   const project = await getProject(client, projectId, userId);
-  if (project.ownerId !== userId) throw new HttpError(403, 'forbidden', 'Only its owner can change this project.');
+  if (project.ownerId !== userId) throw createForbiddenError('Only its owner can change this project.');
   return project;
 }
 

@@ -1,4 +1,4 @@
-import { formatActivityAction, formatMessagePreview, type PushData } from '@tiebeam/contracts';
+import { formatActivityAction, formatMessagePreview, UNNAMED_GROUP_TITLE, type PushData } from '@tiebeam/contracts';
 import {
   listActivityRecipients,
   listMessageRecipients,
@@ -11,7 +11,6 @@ import type { PushSource } from '../types/jobs';
 
 // Keeps a payload under the 4 KB limit of APNs and FCM, even when every character needs a 6-byte JSON escape.
 const MAX_BODY_LENGTH = 240;
-const UNNAMED_GROUP_TITLE = 'Group chat';
 
 /** A notification for one phone, before the delivery rules apply. `source` holds its one message or activity. */
 export type Push = {

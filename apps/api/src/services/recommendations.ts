@@ -21,7 +21,8 @@ import { createNotFoundError, HttpError } from '../lib/errors';
 import { buildPage, type PageQuery } from '../lib/pagination';
 import type { ServerContext } from '../types/context';
 import { recordActivity } from './activity';
-import { requireUnblockedProfile } from './people';
+import { requireUnblockedProfile } from './blocks';
+import { createForbiddenError } from './errors';
 import { canViewProfile } from './profiles';
 
 async function getRecommendation(
@@ -37,7 +38,7 @@ async function getRecommendation(
 async function requireAuthorship(client: Queryable, recommendationId: string, userId: string): Promise<Recommendation> {
   const recommendation = await getRecommendation(client, recommendationId, userId);
   if (recommendation.authorId !== userId) {
-    throw new HttpError(403, 'forbidden', 'Only its author can change this recommendation.');
+    throw createForbiddenError('Only its author can change this recommendation.');
   }
   return recommendation;
 }
@@ -111,7 +112,7 @@ export async function setRecommendationHidden(
   return runTransaction(pool, async (client) => {
     const recommendation = await getRecommendation(client, recommendationId, subjectId);
     if (recommendation.subjectId !== subjectId) {
-      throw new HttpError(403, 'forbidden', 'Only the person recommended can hide or show this.');
+      throw createForbiddenError('Only the person recommended can hide or show this.');
     }
     await requireUnblockedProfile(client, subjectId, recommendation.authorId);
 
@@ -121,16 +122,11 @@ export async function setRecommendationHidden(
   });
 }
 
-/** Deletes a recommendation without a permission check. Returns false for an unknown id. */
-export async function removeRecommendation(client: Queryable, recommendationId: string): Promise<boolean> {
-  return deleteRecommendationRow(client, recommendationId);
-}
-
 export async function deleteRecommendation(
   client: Queryable,
   authorId: string,
   recommendationId: string,
 ): Promise<void> {
   await requireAuthorship(client, recommendationId, authorId);
-  await removeRecommendation(client, recommendationId);
+  await deleteRecommendationRow(client, recommendationId);
 }

@@ -97,10 +97,10 @@ describe('roles', () => {
     await member.client.patch(`${path}/participants/${member.id}`).send({ role: 'admin' }).expect(403);
   });
 
-  it('returns 422 for the demotion of the last admin', async () => {
+  it('returns 409 for the demotion of the last admin', async () => {
     const { path, admin } = await createGroupChat(server);
 
-    await admin.client.patch(`${path}/participants/${admin.id}`).send({ role: 'member' }).expect(422);
+    await admin.client.patch(`${path}/participants/${admin.id}`).send({ role: 'member' }).expect(409);
   });
 
   it('promotes the longest-standing member when the last admin leaves', async () => {
