@@ -9,13 +9,13 @@ import {
   createTestInvitee,
   createTestMember,
   deleteMember,
-  fetchAllItems,
   patchMemberRole,
   postChapterFile,
   postEvent,
   postInvitation,
 } from '../support/chapters';
 import { assertFields } from '../support/fieldAssertions';
+import { listAllItems } from '../support/lists';
 import { startTestServer } from '../support/server';
 import { createTestUser, type TestUser } from '../support/users';
 
@@ -46,7 +46,7 @@ describe('POST /chapters', () => {
     const responses = await Promise.all([1, 2].map(() => creator.client.post('/chapters').send(input)));
 
     assert.deepEqual(responses.map((response) => response.status).sort(), [200, 201]);
-    assert.equal((await fetchAllItems(creator, '/chapters')).length, 1);
+    assert.equal((await listAllItems(creator, '/chapters')).length, 1);
   });
 
   for (const [description, name] of [
@@ -70,7 +70,7 @@ describe('GET /chapters', () => {
     const invitee = await createTestInvitee(server, admin, chapterId);
     await invitee.client.post('/chapters').send({ name: 'Steel' });
 
-    const chapters = await fetchAllItems(invitee, '/chapters');
+    const chapters = await listAllItems(invitee, '/chapters', { limit: 1 });
 
     assert.deepEqual(
       chapters.map((chapter) => chapter.name),
@@ -83,7 +83,7 @@ describe('GET /chapters', () => {
     const invitee = await createTestInvitee(server, admin, chapterId);
     const expected = { id: chapterId, name: 'Timber', description: 'CLT', state: 'invited' };
 
-    assert.deepEqual(await fetchAllItems(invitee, '/chapters'), [expected]);
+    assert.deepEqual(await listAllItems(invitee, '/chapters'), [expected]);
     assert.deepEqual((await invitee.client.get(`/chapters/${chapterId}`)).body, expected);
   });
 
@@ -119,7 +119,7 @@ describe('DELETE /chapters/:id', () => {
 
     await admin.client.delete(`/chapters/${chapterId}`).expect(204);
 
-    assert.deepEqual(await fetchAllItems(member, '/chapters'), []);
+    assert.deepEqual(await listAllItems(member, '/chapters'), []);
     assert.equal((await member.client.get(`/media/${file.storageKey}`)).status, 404);
     assert.equal((await member.client.get(`/events/${event.id}`)).status, 404);
   });

@@ -2,15 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { MINUTE_MS } from '../../src/lib/time';
-import {
-  buildEventInput,
-  createTestChapter,
-  createTestEvent,
-  deleteMember,
-  fetchAllItems,
-  postEvent,
-} from '../support/chapters';
+import { buildEventInput, createTestChapter, createTestEvent, deleteMember, postEvent } from '../support/chapters';
 import { assertFields } from '../support/fieldAssertions';
+import { listAllItems } from '../support/lists';
 import { startTestServer } from '../support/server';
 import type { TestUser } from '../support/users';
 
@@ -74,7 +68,7 @@ describe('GET /chapters/:id/events', () => {
       await createTestEvent(admin, chapterId, { ...buildEventInput(offsetHours), title: String(offsetHours) });
     }
 
-    const events = await fetchAllItems(admin, `/chapters/${chapterId}/events`);
+    const events = await listAllItems(admin, `/chapters/${chapterId}/events`, { limit: 1 });
 
     assert.deepEqual(
       events.map((event) => event.title),
@@ -90,7 +84,9 @@ describe('GET /chapters/:id/events', () => {
 
     server.clock.advanceTime(2 * MINUTE_MS);
 
-    assert.deepEqual(await fetchAllItems(admin, `/chapters/${chapterId}/events`, firstPage.nextCursor), [laterEvent]);
+    assert.deepEqual(await listAllItems(admin, `/chapters/${chapterId}/events`, { cursor: firstPage.nextCursor }), [
+      laterEvent,
+    ]);
   });
 });
 
@@ -138,7 +134,7 @@ describe('RSVPs', () => {
     await putRsvp(admin, eventId, 'no');
     await putRsvp(member, eventId, 'going');
 
-    const rsvps = await fetchAllItems(member, `/events/${eventId}/rsvps`);
+    const rsvps = await listAllItems(member, `/events/${eventId}/rsvps`, { limit: 1 });
 
     assert.deepEqual(
       rsvps.map(({ userId, answer }) => ({ userId, answer })),
@@ -155,7 +151,7 @@ describe('RSVPs', () => {
 
     await Promise.all([putRsvp(member, eventId, 'maybe'), deleteMember(admin, chapterId, member).expect(204)]);
 
-    assert.deepEqual(await fetchAllItems(admin, `/events/${eventId}/rsvps`), []);
+    assert.deepEqual(await listAllItems(admin, `/events/${eventId}/rsvps`), []);
   });
 });
 

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
-import { createTestChapter, createTestFile, fetchAllItems, postChapterFile, uploadTestFile } from '../support/chapters';
+import { createTestChapter, createTestFile, deleteMember, patchMemberRole, postChapterFile } from '../support/chapters';
 import { assertFields } from '../support/fieldAssertions';
-import { uploadTestPhoto } from '../support/media';
+import { listAllItems } from '../support/lists';
+import { uploadTestFile, uploadTestPhoto } from '../support/media';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -49,7 +50,7 @@ describe('GET /chapters/:id/files', () => {
     await createTestFile(admin, chapterId, { name: 'B' });
     await createTestFile(admin, chapterId, { name: 'A2', previousRevisionId: revisedFile.id });
 
-    const files = await fetchAllItems(member, `/chapters/${chapterId}/files`);
+    const files = await listAllItems(member, `/chapters/${chapterId}/files`, { limit: 1 });
 
     assert.deepEqual(
       files.map((file) => file.name),
@@ -62,7 +63,7 @@ describe('file revisions', () => {
   it('lists superseded revisions under the newest', async () => {
     const { member, chapterId, firstRevision, secondRevision, thirdRevision } = await createRevisedFile();
 
-    const [file] = await fetchAllItems(member, `/chapters/${chapterId}/files`);
+    const [file] = await listAllItems(member, `/chapters/${chapterId}/files`);
 
     assert.deepEqual(
       [file, ...file.previousRevisions].map(({ id, revision, isSuperseded }) => ({ id, revision, isSuperseded })),
@@ -135,4 +136,27 @@ describe('file revisions', () => {
       assert.equal(rowCount, 0);
     });
   }
+});
+
+describe('a removed admin', () => {
+  async function createRemovedUploader() {
+    const { chapterId, admin, member: uploader } = await createTestChapter(server);
+    await patchMemberRole(admin, chapterId, uploader, 'admin').expect(200);
+    const ownFile = await createTestFile(uploader, chapterId);
+    const otherFile = await createTestFile(admin, chapterId);
+    await deleteMember(admin, chapterId, uploader).expect(204);
+    return { uploader, ownFile, otherFile };
+  }
+
+  it('can still download a file that they uploaded', async () => {
+    const { uploader, ownFile } = await createRemovedUploader();
+
+    assert.equal((await uploader.client.get(`/media/${ownFile.storageKey}`)).status, 200);
+  });
+
+  it("cannot download another admin's file", async () => {
+    const { uploader, otherFile } = await createRemovedUploader();
+
+    assert.equal((await uploader.client.get(`/media/${otherFile.storageKey}`)).status, 404);
+  });
 });

@@ -7,11 +7,11 @@ import {
   createTestInvitee,
   createTestMember,
   deleteMember,
-  fetchAllItems,
   patchMemberRole,
   postInvitation,
 } from '../support/chapters';
 import { assertFields } from '../support/fieldAssertions';
+import { listAllItems } from '../support/lists';
 import { insertTestBlock } from '../support/relationships';
 import { startTestServer } from '../support/server';
 import { createTestUser, type TestUser } from '../support/users';
@@ -87,7 +87,7 @@ describe('GET /chapters/:id/members', () => {
     const secondAdmin = await createTestMember(server, admin, chapterId);
     await patchMemberRole(admin, chapterId, secondAdmin, 'admin').expect(200);
 
-    const members = await fetchAllItems(admin, `/chapters/${chapterId}/members`);
+    const members = await listAllItems(admin, `/chapters/${chapterId}/members`, { limit: 1 });
 
     assert.deepEqual(
       members.map(({ userId }) => userId),
@@ -99,14 +99,14 @@ describe('GET /chapters/:id/members', () => {
     const { admin, member, chapterId } = await createTestChapter(server);
     await createTestInvitee(server, admin, chapterId);
 
-    assert.equal((await fetchAllItems(member, `/chapters/${chapterId}/members`)).length, 2);
+    assert.equal((await listAllItems(member, `/chapters/${chapterId}/members`)).length, 2);
   });
 
   it('omits the headline of a private invitee', async () => {
     const { admin, chapterId } = await createTestChapter(server);
     await createTestInvitee(server, admin, chapterId, { isPublic: false, headline: 'Confidential' });
 
-    const members = await fetchAllItems(admin, `/chapters/${chapterId}/members`);
+    const members = await listAllItems(admin, `/chapters/${chapterId}/members`, { limit: 1 });
 
     assert.equal(members.at(-1).headline, null);
   });
@@ -149,7 +149,7 @@ describe('DELETE /chapters/:id/members/:userId', () => {
 
     await deleteMember(invitee, chapterId).expect(204);
 
-    assert.deepEqual(await fetchAllItems(invitee, '/chapters'), []);
+    assert.deepEqual(await listAllItems(invitee, '/chapters'), []);
   });
 
   it('promotes the member who accepted first when the last admin leaves', async () => {
@@ -192,7 +192,7 @@ describe('DELETE /chapters/:id/members/:userId', () => {
 
     await Promise.all([admin, member].map((user) => deleteMember(user, chapterId).expect(204)));
 
-    assert.deepEqual(await fetchAllItems(invitee, '/chapters'), []);
+    assert.deepEqual(await listAllItems(invitee, '/chapters'), []);
   });
 });
 

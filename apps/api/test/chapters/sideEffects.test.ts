@@ -1,14 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import {
-  createTestChapter,
-  createTestEvent,
-  createTestFile,
-  createTestInvitee,
-  fetchAllItems,
-} from '../support/chapters';
+import { createTestChapter, createTestEvent, createTestFile, createTestInvitee } from '../support/chapters';
 import { postDirectChat } from '../support/chats';
 import { assertFields } from '../support/fieldAssertions';
+import { listAllItems } from '../support/lists';
 import { createTestPost } from '../support/posts';
 import { startTestServer } from '../support/server';
 import { openTestSocket } from '../support/sockets';
@@ -21,7 +16,7 @@ describe('Chapter activity', () => {
 
     const invitee = await createTestInvitee(server, admin, chapterId);
 
-    const [activity] = await fetchAllItems(invitee, '/me/activity');
+    const [activity] = await listAllItems(invitee, '/me/activity');
     assertFields(activity, { kind: 'chapterInvitation', targetId: chapterId });
   });
 
@@ -30,7 +25,7 @@ describe('Chapter activity', () => {
 
     const file = await createTestFile(admin, chapterId);
 
-    const [activity] = await fetchAllItems(member, '/me/activity');
+    const [activity] = await listAllItems(member, '/me/activity');
     assertFields(activity, { kind: 'chapterFile', detail: file.name });
   });
 
@@ -39,7 +34,7 @@ describe('Chapter activity', () => {
 
     const event = await createTestEvent(admin, chapterId);
 
-    const [activity] = await fetchAllItems(member, '/me/activity');
+    const [activity] = await listAllItems(member, '/me/activity');
     assertFields(activity, { kind: 'chapterEvent', detail: event.title });
   });
 });

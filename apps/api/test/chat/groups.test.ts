@@ -4,7 +4,7 @@ import { describe, it } from 'node:test';
 import { createDirectChat, createGroupChat, fetchConversation, postGroup, postParticipants } from '../support/chats';
 import { uploadTestPhoto } from '../support/media';
 import { startTestServer } from '../support/server';
-import { createTestUser } from '../support/users';
+import { createTestUser, createUserPair } from '../support/users';
 
 const server = await startTestServer();
 const candidates = await Promise.all(
@@ -145,5 +145,19 @@ describe('PATCH /conversations/:id', () => {
     const { path, sender } = await createDirectChat(server);
 
     await sender.client.patch(path).send({ name: 'Renamed' }).expect(403);
+  });
+});
+
+describe('a repeated POST /conversations', () => {
+  it('returns the first group after a member has blocked its creator', async () => {
+    const creator = await createTestUser(server);
+    const members = await createUserPair(server);
+    const fields = { clientId: crypto.randomUUID() };
+    const { body: group } = await postGroup(creator, members, fields).expect(201);
+    await members[0].client.put(`/blocks/${creator.id}`).expect(204);
+
+    const { body } = await postGroup(creator, members, fields).expect(200);
+
+    assert.equal(body.id, group.id);
   });
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { listAllItems, listUserIds } from '../support/people';
+import { listAllItems } from '../support/lists';
+import { listUserIds } from '../support/people';
 import { insertTestBlock, insertTestFollow } from '../support/relationships';
 import { startTestServer } from '../support/server';
 import { createTestUser, type TestUser } from '../support/users';

@@ -1,18 +1,12 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import type { Recommendation } from '@tiebeam/contracts';
-import { listAllItems } from '../support/people';
+import { listAllItems } from '../support/lists';
+import { postRecommendation, RECOMMENDATION_INPUT } from '../support/recommendations';
 import { insertTestBlock } from '../support/relationships';
 import { startTestServer } from '../support/server';
 import { createTestUser, putProfile, type TestUser } from '../support/users';
 
 const server = await startTestServer();
-
-const INPUT = { text: 'Clear drawings and quick answers.', relationship: 'client' };
-
-function postRecommendation(author: TestUser, subject: TestUser, fields: object = {}) {
-  return author.client.post('/recommendations').send({ ...INPUT, subjectId: subject.id, ...fields });
-}
 
 async function createRecommendation() {
   const [author, subject, viewer] = await Promise.all([1, 2, 3].map(() => createTestUser(server)));
@@ -27,7 +21,7 @@ async function createHiddenRecommendation() {
 }
 
 function listRecommendations(viewer: TestUser, subject: TestUser) {
-  return listAllItems<Recommendation>(viewer, `/profiles/${subject.id}/recommendations`, { limit: 1 });
+  return listAllItems(viewer, `/profiles/${subject.id}/recommendations`, { limit: 1 });
 }
 
 describe('POST /recommendations', () => {
@@ -131,7 +125,7 @@ describe('PUT and DELETE /recommendations/:id', () => {
 
     await author.client
       .put(path)
-      .send({ ...INPUT, text })
+      .send({ ...RECOMMENDATION_INPUT, text })
       .expect(200);
 
     assert.equal((await listRecommendations(viewer, subject))[0].text, text);
@@ -149,7 +143,7 @@ describe('PUT and DELETE /recommendations/:id', () => {
     it(`returns 403 for a ${method} by the subject`, async () => {
       const { subject, path } = await createRecommendation();
 
-      assert.equal((await subject.client[method](path).send(INPUT)).status, 403);
+      assert.equal((await subject.client[method](path).send(RECOMMENDATION_INPUT)).status, 403);
     });
   }
 
@@ -157,7 +151,7 @@ describe('PUT and DELETE /recommendations/:id', () => {
     const { author, subject, path } = await createRecommendation();
     await insertTestBlock(server, subject, author);
 
-    assert.equal((await author.client.put(path).send(INPUT)).status, 403);
+    assert.equal((await author.client.put(path).send(RECOMMENDATION_INPUT)).status, 403);
   });
 });
 
@@ -179,13 +173,13 @@ describe('A hidden recommendation', () => {
 
     const { body } = await author.client.get(`/profiles/${subject.id}/recommendations/authored`);
 
-    assert.equal(body.recommendation.text, INPUT.text);
+    assert.equal(body.recommendation.text, RECOMMENDATION_INPUT.text);
   });
 
   it('stays hidden after an edit', async () => {
     const { author, subject, viewer, path } = await createHiddenRecommendation();
 
-    await author.client.put(path).send(INPUT).expect(200);
+    await author.client.put(path).send(RECOMMENDATION_INPUT).expect(200);
 
     assert.deepEqual(await listRecommendations(viewer, subject), []);
   });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { generateSearchWord, listAllItems, listUserIds } from '../support/people';
+import { listAllItems } from '../support/lists';
+import { generateSearchWord, listUserIds } from '../support/people';
 import { insertTestBlock, insertTestChapter, insertTestFollow } from '../support/relationships';
 import { startTestServer } from '../support/server';
 import { createTestUser, generateHandle, putProfile } from '../support/users';

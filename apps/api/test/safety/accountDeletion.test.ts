@@ -3,6 +3,7 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, it } from 'node:test';
 import { UNAUTHORIZED_CLOSE_CODE } from '@tiebeam/contracts';
+import { fetchMessages } from '../support/chats';
 import { listMatchingTables } from '../support/databaseScan';
 import { postMedia, uploadTestPhoto } from '../support/media';
 import { createPopulatedAccount } from '../support/populatedAccount';
@@ -39,10 +40,6 @@ function waitForDisconnect(user: TestUser) {
     const { rowCount } = await pool.query('SELECT FROM socket_connections WHERE user_id = $1', [user.id]);
     return rowCount === 0;
   });
-}
-
-async function listMessages(user: TestUser, conversationId: string) {
-  return (await user.client.get(`/conversations/${conversationId}/messages`).expect(200)).body.items;
 }
 
 describe('createPopulatedAccount', () => {
@@ -128,7 +125,7 @@ describe('DELETE /me', () => {
 
     await deleteAccount(user);
 
-    const [{ senderId, senderName, body }] = await listMessages(peer, directId);
+    const [{ senderId, senderName, body }] = await fetchMessages(peer, directId);
     assert.deepEqual([senderId, senderName, body], [null, 'Deleted user', 'Message by the user']);
   });
 
@@ -137,7 +134,7 @@ describe('DELETE /me', () => {
 
     await deleteAccount(user);
 
-    const messages = await listMessages(peer, directId);
+    const messages = await fetchMessages(peer, directId);
     assert.equal(messages.find((message) => message.kind === 'file').mediaKey, null);
   });
 

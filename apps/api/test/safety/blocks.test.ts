@@ -5,13 +5,9 @@ import { insertTestFollow } from '../support/relationships';
 import { createTestContent } from '../support/safety';
 import { startTestServer } from '../support/server';
 import { openTestSocket } from '../support/sockets';
-import { createTestUser, type TestUser } from '../support/users';
+import { createTestUser, createUserPair, type TestUser } from '../support/users';
 
 const server = await startTestServer();
-
-function createUserPair() {
-  return Promise.all([createTestUser(server), createTestUser(server)]);
-}
 
 function putBlock(blocker: TestUser, blockedUser: { id: string }) {
   return blocker.client.put(`/blocks/${blockedUser.id}`);
@@ -37,7 +33,7 @@ async function listContributorStates(contributorIds: string[]) {
 
 describe('PUT /blocks/:userId', () => {
   it("hides each user's profile from the other", async () => {
-    const [blocker, blockedUser] = await createUserPair();
+    const [blocker, blockedUser] = await createUserPair(server);
 
     await putBlock(blocker, blockedUser).expect(204);
 
@@ -46,7 +42,7 @@ describe('PUT /blocks/:userId', () => {
   });
 
   it('ends follows in both directions', async () => {
-    const [blocker, blockedUser] = await createUserPair();
+    const [blocker, blockedUser] = await createUserPair(server);
     await insertTestFollow(server, blocker, blockedUser);
     await insertTestFollow(server, blockedUser, blocker);
 
@@ -57,7 +53,7 @@ describe('PUT /blocks/:userId', () => {
   });
 
   it('keeps follows with other users', async () => {
-    const [blocker, blockedUser] = await createUserPair();
+    const [blocker, blockedUser] = await createUserPair(server);
     await insertTestFollow(server, blocker, await createTestUser(server));
 
     await putBlock(blocker, blockedUser);
@@ -66,7 +62,7 @@ describe('PUT /blocks/:userId', () => {
   });
 
   it('leaves no follow that was made concurrently', async () => {
-    const [blocker, blockedUser] = await createUserPair();
+    const [blocker, blockedUser] = await createUserPair(server);
 
     await Promise.all([blockedUser.client.put(`/follows/${blocker.id}`), putBlock(blocker, blockedUser)]);
 
@@ -74,7 +70,7 @@ describe('PUT /blocks/:userId', () => {
   });
 
   it('withdraws pending contributor requests in both directions', async () => {
-    const [blocker, blockedUser] = await createUserPair();
+    const [blocker, blockedUser] = await createUserPair(server);
     const requestIds = [
       await requestContribution(blocker, blockedUser),
       await requestContribution(blockedUser, blocker),
@@ -86,7 +82,7 @@ describe('PUT /blocks/:userId', () => {
   });
 
   it('keeps a confirmed contribution', async () => {
-    const [blocker, blockedUser] = await createUserPair();
+    const [blocker, blockedUser] = await createUserPair(server);
     const contributorId = await requestContribution(blocker, blockedUser);
     await blockedUser.client.post(`/contributors/${contributorId}/confirm`);
 
@@ -96,7 +92,7 @@ describe('PUT /blocks/:userId', () => {
   });
 
   it('announces that their direct chat is read-only', async () => {
-    const [blocker, blockedUser] = await createUserPair();
+    const [blocker, blockedUser] = await createUserPair(server);
     await createTestContent(server, 'message', blockedUser, blocker);
     const socket = await openTestSocket(server, blockedUser);
 
@@ -107,7 +103,7 @@ describe('PUT /blocks/:userId', () => {
   });
 
   it('stores a repeated block once', async () => {
-    const [blocker, blockedUser] = await createUserPair();
+    const [blocker, blockedUser] = await createUserPair(server);
     await putBlock(blocker, blockedUser);
 
     await putBlock(blocker, blockedUser).expect(204);
@@ -116,7 +112,7 @@ describe('PUT /blocks/:userId', () => {
   });
 
   it('lets two users block each other concurrently', async () => {
-    const [firstUser, secondUser] = await createUserPair();
+    const [firstUser, secondUser] = await createUserPair(server);
 
     const responses = await Promise.all([putBlock(firstUser, secondUser), putBlock(secondUser, firstUser)]);
 
@@ -141,7 +137,7 @@ describe('PUT /blocks/:userId', () => {
 
 describe('DELETE /blocks/:userId', () => {
   it('makes the profile visible again', async () => {
-    const [blocker, blockedUser] = await createUserPair();
+    const [blocker, blockedUser] = await createUserPair(server);
     await putBlock(blocker, blockedUser);
 
     await blocker.client.delete(`/blocks/${blockedUser.id}`).expect(204);
@@ -150,7 +146,7 @@ describe('DELETE /blocks/:userId', () => {
   });
 
   it('does not let the blocked user lift the block', async () => {
-    const [blocker, blockedUser] = await createUserPair();
+    const [blocker, blockedUser] = await createUserPair(server);
     await putBlock(blocker, blockedUser);
 
     await blockedUser.client.delete(`/blocks/${blocker.id}`).expect(204);
@@ -161,7 +157,7 @@ describe('DELETE /blocks/:userId', () => {
 
 describe('GET /blocks', () => {
   it('does not reveal who blocked the caller', async () => {
-    const [blocker, blockedUser] = await createUserPair();
+    const [blocker, blockedUser] = await createUserPair(server);
     await putBlock(blocker, blockedUser);
 
     assert.deepEqual(await listBlockedIds(blockedUser), []);
@@ -169,7 +165,7 @@ describe('GET /blocks', () => {
 
   it('pages from the newest block to the oldest', async () => {
     const blocker = await createTestUser(server);
-    const [laterUser, earlierUser] = await createUserPair();
+    const [laterUser, earlierUser] = await createUserPair(server);
     await putBlock(blocker, earlierUser);
     await putBlock(blocker, laterUser);
 

@@ -4,15 +4,11 @@ import { HOUR_MS } from '../../src/lib/time';
 import { insertTestBlock } from '../support/relationships';
 import { CONTENT_KINDS, createTestContent, generateMarker, postReport, runCommand } from '../support/safety';
 import { startTestServer } from '../support/server';
-import { createTestUser, putProfile, type TestUser } from '../support/users';
+import { createTestUser, createUserPair, putProfile, type TestUser } from '../support/users';
 import { waitForJobs } from '../support/waiting';
 
 const SUPPORT_EMAIL = 'support@example.com';
 const server = await startTestServer({ environment: { SUPPORT_EMAIL } });
-
-function createUserPair() {
-  return Promise.all([createTestUser(server), createTestUser(server)]);
-}
 
 async function listReportMails(reportId: string) {
   await waitForJobs(server);
@@ -30,7 +26,7 @@ async function reachReportLimit(reporter: TestUser, author: TestUser) {
 describe('POST /reports', () => {
   for (const targetKind of ['profile', ...CONTENT_KINDS] as const) {
     it(`mails the text of a reported ${targetKind} to SUPPORT_EMAIL`, async () => {
-      const [reporter, author] = await createUserPair();
+      const [reporter, author] = await createUserPair(server);
       const text = generateMarker();
       const targetId = await createTestContent(server, targetKind, author, reporter, text);
 
@@ -47,7 +43,7 @@ describe('POST /reports', () => {
 
   for (const targetKind of CONTENT_KINDS) {
     it(`returns 404 for a ${targetKind} that the reporter may not see`, async () => {
-      const [viewer, author] = await createUserPair();
+      const [viewer, author] = await createUserPair(server);
       const targetId = await createTestContent(server, targetKind, author, viewer);
       await Promise.all([viewer, author].map((user) => putProfile(user, { isPublic: false })));
 
@@ -62,21 +58,21 @@ describe('POST /reports', () => {
   });
 
   it("accepts a profile in the reporter's Blocked list", async () => {
-    const [reporter, author] = await createUserPair();
+    const [reporter, author] = await createUserPair(server);
     await insertTestBlock(server, reporter, author);
 
     await postReport(reporter, 'profile', author.id).expect(201);
   });
 
   it('returns 404 for the profile of a user who blocked the reporter', async () => {
-    const [reporter, author] = await createUserPair();
+    const [reporter, author] = await createUserPair(server);
     await insertTestBlock(server, author, reporter);
 
     await postReport(reporter, 'profile', author.id).expect(404);
   });
 
   it('accepts a message whose sender has since blocked the reporter', async () => {
-    const [reporter, author] = await createUserPair();
+    const [reporter, author] = await createUserPair(server);
     const messageId = await createTestContent(server, 'message', author, reporter);
     await insertTestBlock(server, author, reporter);
 
@@ -84,7 +80,7 @@ describe('POST /reports', () => {
   });
 
   it('accepts a message of a deleted user', async () => {
-    const [reporter, author] = await createUserPair();
+    const [reporter, author] = await createUserPair(server);
     const messageId = await createTestContent(server, 'message', author, reporter);
     await author.client.delete('/me').expect(204);
 
@@ -105,7 +101,7 @@ describe('POST /reports', () => {
     'a targetId beyond bigint': { targetId: '9'.repeat(30) },
   })) {
     it(`returns 422 on the field for ${description}`, async () => {
-      const [reporter, author] = await createUserPair();
+      const [reporter, author] = await createUserPair(server);
 
       const { body } = await postReport(reporter, 'profile', author.id, fields).expect(422);
 
@@ -114,7 +110,7 @@ describe('POST /reports', () => {
   }
 
   it('returns the first report for a retry', async () => {
-    const [reporter, author] = await createUserPair();
+    const [reporter, author] = await createUserPair(server);
     const firstResponse = await postReport(reporter, 'profile', author.id);
 
     const secondResponse = await postReport(reporter, 'profile', author.id).expect(200);
@@ -123,7 +119,7 @@ describe('POST /reports', () => {
   });
 
   it('keeps the reported text after its author deletes it', async () => {
-    const [reporter, author] = await createUserPair();
+    const [reporter, author] = await createUserPair(server);
     const text = generateMarker();
     const postId = await createTestContent(server, 'post', author, reporter, text);
     await postReport(reporter, 'post', postId);
@@ -134,7 +130,7 @@ describe('POST /reports', () => {
   });
 
   it("quotes each line of the reporter's text without its control characters", async () => {
-    const [reporter, author] = await createUserPair();
+    const [reporter, author] = await createUserPair(server);
 
     const { body: report } = await postReport(reporter, 'profile', author.id, { details: 'One\r\nTwo\u001b[2J' });
 
@@ -143,14 +139,14 @@ describe('POST /reports', () => {
   });
 
   it('returns 429 for the 21st report in an hour', async () => {
-    const [reporter, author] = await createUserPair();
+    const [reporter, author] = await createUserPair(server);
     await reachReportLimit(reporter, author);
 
     await postReport(reporter, 'profile', author.id).expect(429).expect('Retry-After', /^\d+$/);
   });
 
   it('accepts reports again an hour after the limit', async () => {
-    const [reporter, author] = await createUserPair();
+    const [reporter, author] = await createUserPair(server);
     await reachReportLimit(reporter, author);
 
     server.clock.advanceTime(HOUR_MS);

@@ -1,6 +1,8 @@
 import type { ActivityKind } from '@tiebeam/contracts';
-import { postMedia } from './media';
+import { createTestFile } from './chapters';
 import { createTestProject } from './projects';
+import { createTestRecommendation } from './recommendations';
+import { createResource } from './resources';
 import type { TestUser } from './users';
 
 /** `targetId` is the expected `targetId` of the activity; `deleteTarget` deletes the resource that caused it. */
@@ -8,10 +10,6 @@ type Scenario = (
   actor: TestUser,
   recipient: TestUser,
 ) => Promise<{ targetId: string; deleteTarget(): Promise<unknown> }>;
-
-async function createResource(user: TestUser, path: string, fields: object): Promise<string> {
-  return (await user.client.post(path).send(fields).expect(201)).body.id;
-}
 
 function buildResult(targetId: string, owner: TestUser, resourcePath: string) {
   return { targetId, deleteTarget: async () => owner.client.delete(resourcePath).expect(204) };
@@ -47,8 +45,7 @@ export const ACTIVITY_SCENARIOS: Record<ActivityKind, Scenario> = {
     return buildResult(postId, recipient, `/posts/${postId}`);
   },
   async recommendation(actor, recipient) {
-    const fields = { subjectId: recipient.id, text: 'Delivers on time, every time.', relationship: 'client' };
-    const recommendationId = await createResource(actor, '/recommendations', fields);
+    const { id: recommendationId } = await createTestRecommendation(actor, recipient);
     return buildResult(recipient.id, actor, `/recommendations/${recommendationId}`);
   },
   async chapterInvitation(actor, recipient) {
@@ -62,11 +59,7 @@ export const ACTIVITY_SCENARIOS: Record<ActivityKind, Scenario> = {
   },
   async chapterFile(actor, recipient) {
     const chapterId = await createSharedChapter(actor, recipient);
-    const { body: media } = await postMedia(actor, Buffer.from('%PDF'), 'file', 'A-101.pdf').expect(201);
-    const fileId = await createResource(actor, `/chapters/${chapterId}/files`, {
-      storageKey: media.key,
-      name: 'A-101.pdf',
-    });
+    const { id: fileId } = await createTestFile(actor, chapterId, { name: 'A-101.pdf' });
     return buildResult(chapterId, actor, `/files/${fileId}`);
   },
   async chapterEvent(actor, recipient) {

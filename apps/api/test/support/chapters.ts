@@ -1,7 +1,7 @@
 import type { ChapterEvent, ChapterFile } from '@tiebeam/contracts';
 import type { ServerInstance } from '../../../../dev/api/temporaryServer';
 import { HOUR_MS } from '../../src/lib/time';
-import { postMedia } from './media';
+import { uploadTestFile } from './media';
 import { createTestUser, type TestUser } from './users';
 
 export function postInvitation(admin: TestUser, chapterId: string, handle: string) {
@@ -42,11 +42,6 @@ export async function createTestChapter(server: ServerInstance) {
   return { chapterId, admin, member: await createTestMember(server, admin, chapterId) };
 }
 
-export async function uploadTestFile(user: TestUser, content = 'drawing'): Promise<string> {
-  const { body } = await postMedia(user, Buffer.from(content), 'file', 'plan.pdf').expect(201);
-  return body.key;
-}
-
 export async function postChapterFile(user: TestUser, chapterId: string, fields: object = {}) {
   const storageKey = await uploadTestFile(user);
   return user.client.post(`/chapters/${chapterId}/files`).send({ storageKey, name: 'plan.pdf', ...fields });
@@ -72,16 +67,4 @@ export function postEvent(user: TestUser, chapterId: string, fields: object = {}
 
 export async function createTestEvent(admin: TestUser, chapterId: string, fields: object = {}): Promise<ChapterEvent> {
   return (await postEvent(admin, chapterId, fields).expect(201)).body;
-}
-
-/** Follows `nextCursor` through a list, one item a page. */
-export async function fetchAllItems(user: TestUser, path: string, firstCursor?: string) {
-  const items = [];
-  let cursor = firstCursor;
-  do {
-    const { body } = await user.client.get(path).query({ limit: 1, cursor }).expect(200);
-    items.push(...body.items);
-    cursor = body.nextCursor;
-  } while (cursor);
-  return items;
 }

@@ -14,3 +14,9 @@ export async function uploadTestPhoto(user: TestUser, image = createImage()): Pr
   const response = await postMedia(user, await image.jpeg().toBuffer()).expect(201);
   return response.body.key;
 }
+
+/** Uploads a file and returns its media key. */
+export async function uploadTestFile(user: TestUser, content = 'drawing', fileName = 'plan.pdf'): Promise<string> {
+  const response = await postMedia(user, Buffer.from(content), 'file', fileName).expect(201);
+  return response.body.key;
+}

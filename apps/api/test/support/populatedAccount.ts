@@ -1,21 +1,14 @@
 import type { TemporaryServer } from '../../../../dev/api/temporaryServer';
-import { createImage, postMedia, uploadTestPhoto } from './media';
+import { createImage, uploadTestFile, uploadTestPhoto } from './media';
 import { createTestProject } from './projects';
 import { insertTestChapter } from './relationships';
+import { createResource } from './resources';
 import { createTestContent, generateMarker, postReport } from './safety';
 import { openTestSocket } from './sockets';
 import { createTestUser, putProfile, type TestUser } from './users';
 
 /** `marker` is part of every personal text of `user`, except the text of their messages. */
 type Fixture = { server: TemporaryServer; user: TestUser; peer: TestUser; marker: string };
-
-async function createResource(user: TestUser, path: string, fields: object): Promise<string> {
-  return (await user.client.post(path).send(fields).expect(201)).body.id;
-}
-
-async function uploadFile(user: TestUser, fileName: string): Promise<string> {
-  return (await postMedia(user, Buffer.from('File content'), 'file', fileName).expect(201)).body.key;
-}
 
 async function addAccountData({ user, marker }: Fixture) {
   const avatarKey = await uploadTestPhoto(user, createImage(700, 700));
@@ -31,7 +24,7 @@ async function addAccountData({ user, marker }: Fixture) {
   await user.client.put('/me/notification-prefs').send(preferences).expect(200);
   await user.client.put('/me/push-token').send({ token: marker, platform: 'android' }).expect(204);
   await user.client.post('/auth/request').send({ email: user.email }).expect(204);
-  await uploadFile(user, `${marker}-unattached.pdf`);
+  await uploadTestFile(user, 'File content', `${marker}-unattached.pdf`);
 }
 
 async function addPublishedContent({ user, peer, marker }: Fixture) {
@@ -64,7 +57,7 @@ async function addRelationships({ server, user, peer, marker }: Fixture) {
 
 async function addChapterData({ server, user, peer, marker }: Fixture) {
   const chapterId = await insertTestChapter(server, user, [peer]);
-  const chapterFileKey = await uploadFile(user, 'Site plan.pdf');
+  const chapterFileKey = await uploadTestFile(user, 'File content', 'Site plan.pdf');
   await createResource(user, `/chapters/${chapterId}/files`, { storageKey: chapterFileKey, name: 'Site plan.pdf' });
   await createResource(user, '/posts', { text: marker, chapterId });
   const event = { title: 'Site visit', startsAt: '2040-01-01T09:00:00Z', endsAt: '2040-01-01T10:00:00Z' };
@@ -72,7 +65,7 @@ async function addChapterData({ server, user, peer, marker }: Fixture) {
   await user.client.put(`/events/${eventId}/rsvp`).send({ answer: 'going' }).expect(200);
 
   const singleMemberChapterId = await createResource(user, '/chapters', { name: marker });
-  const storageKey = await uploadFile(user, `${marker}.dwg`);
+  const storageKey = await uploadTestFile(user, 'File content', `${marker}.dwg`);
   await createResource(user, `/chapters/${singleMemberChapterId}/files`, { storageKey, name: marker });
   return { chapterId, chapterFileKey };
 }
@@ -87,7 +80,11 @@ async function addChatData({ server, user, peer, marker }: Fixture) {
   const peerSocket = await openTestSocket(server, peer);
   await peerSocket.sendMessage(directId, { body: 'Message by the peer' });
   const socket = await openTestSocket(server, user);
-  await socket.sendMessage(directId, { kind: 'file', body: null, mediaKey: await uploadFile(user, `${marker}.pdf`) });
+  await socket.sendMessage(directId, {
+    kind: 'file',
+    body: null,
+    mediaKey: await uploadTestFile(user, 'File content', `${marker}.pdf`),
+  });
   await socket.sendMessage(directId, { body: 'Message by the user' });
   return { directId, groupId, socket, peerSocket };
 }

@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import type { ReportTargetKind } from '@tiebeam/contracts';
 import type { ServerInstance } from '../../../../dev/api/temporaryServer';
 import { runModerationCommand } from '../../src/moderationCommands';
+import { postDirectChat } from './chats';
+import { createTestPost } from './posts';
 import { createTestProject } from './projects';
+import { createTestRecommendation } from './recommendations';
 import { openTestSocket } from './sockets';
 import { putProfile, type TestUser } from './users';
 
@@ -25,15 +28,13 @@ export async function createTestContent(
     case 'profile':
       return (await putProfile(author, { headline: text }).expect(200)).body.userId;
     case 'post':
-      return (await author.client.post('/posts').send({ text }).expect(201)).body.id;
+      return (await createTestPost(author, { text })).id;
     case 'project':
       return (await createTestProject(author, { description: text })).id;
-    case 'recommendation': {
-      const fields = { subjectId: viewer.id, text, relationship: 'client' };
-      return (await author.client.post('/recommendations').send(fields).expect(201)).body.id;
-    }
+    case 'recommendation':
+      return (await createTestRecommendation(author, viewer, { text })).id;
     case 'message': {
-      const { body } = await author.client.post('/conversations').send({ kind: 'direct', userIds: [viewer.id] });
+      const { body } = await postDirectChat(author, viewer);
       const socket = await openTestSocket(server, author);
       await socket.sendMessage(body.id, { body: text });
       return (await socket.waitForEvent('ack')).id;

@@ -29,3 +29,7 @@ export async function createTestUser(server: ServerInstance, profileFields: obje
   const { body: profile } = await putProfile(account, profileFields).expect(200);
   return { ...account, handle: profile.handle as string };
 }
+
+export function createUserPair(server: ServerInstance) {
+  return Promise.all([createTestUser(server), createTestUser(server)]);
+}
