@@ -4,7 +4,14 @@ import { ConfigError } from '../config';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
-const QUERY_TIMEOUT_MS = 20_000;
+// Together with CONNECTION_TIMEOUT_MS, well below the 20 s after which the app abandons a request.
+const QUERY_TIMEOUT_MS = 8000;
+// PostgreSQL's own limit, which releases the locks of a statement or transaction whose client is gone.
+const SERVER_TIMEOUT_MS = 30_000;
+// A new connection must plan every prepared statement again. pg's default is 10 s.
+const IDLE_TIMEOUT_MS = 5 * 60_000;
+// Probes remove the idle connections to a lost host. The system's default is 2 hours.
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 export type Queryable = Pick<Pool, 'query'>;
 
@@ -18,7 +25,13 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
+    // Only in this mode does pg close a connection whose query timed out. It would otherwise return to the pool.
+    pipeline: true,
+    statement_timeout: SERVER_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: SERVER_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // The visibility subqueries inflate cost estimates, so JIT would spend 100 ms compiling a 3 ms statement.
     options: '-c jit=off',
     types: typeParsers,
