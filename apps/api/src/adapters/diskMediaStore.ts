@@ -1,9 +1,20 @@
-import { createReadStream, createWriteStream } from 'node:fs';
-import { access, constants, mkdir, open, rm } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { access, constants, mkdir, open, rm, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { ConfigError } from '../config';
+import { runWithTimeout } from '../lib/timeout';
 import type { MediaStore } from '../types/adapters';
+
+// An unreachable network mount blocks the first system call of an operation instead of failing it.
+const RESPONSE_TIMEOUT_MS = 8000;
+
+/** A system call cannot be cancelled, so a file that opens after `signal` aborts is closed again. */
+async function openFile(filePath: string, signal: AbortSignal): Promise<FileHandle> {
+  const fileHandle = await open(filePath);
+  if (signal.aborted) await fileHandle.close();
+  return fileHandle;
+}
 
 export async function createDiskMediaStore(rootDirectory: string): Promise<MediaStore> {
   try {
@@ -21,12 +32,21 @@ export async function createDiskMediaStore(rootDirectory: string): Promise<Media
   return {
     async putObject(objectName, filePath) {
       const objectPath = getObjectPath(objectName);
-      await mkdir(path.dirname(objectPath), { recursive: true });
-      await pipeline(createReadStream(filePath), createWriteStream(objectPath, { flush: true }));
+      await runWithTimeout(RESPONSE_TIMEOUT_MS, () => mkdir(path.dirname(objectPath), { recursive: true }));
+      const outputFile = await open(objectPath, 'w');
+      try {
+        await pipeline(createReadStream(filePath), outputFile.createWriteStream({ flush: true }));
+      } catch (error) {
+        // A partial object would keep a full disk full.
+        await rm(objectPath, { force: true });
+        throw error;
+      }
     },
 
     async readObject(objectName, range) {
-      const fileHandle = await open(getObjectPath(objectName));
+      const fileHandle = await runWithTimeout(RESPONSE_TIMEOUT_MS, (signal) =>
+        openFile(getObjectPath(objectName), signal),
+      );
       return fileHandle.createReadStream(range);
     },
 

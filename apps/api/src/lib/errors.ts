@@ -27,9 +27,12 @@ export function createUnavailableError(cause: unknown): HttpError {
   return new HttpError(503, 'unavailable', 'Tiebeam is unavailable right now. Try again in a moment.', { cause });
 }
 
-// System errors of a lost connection or a full disk, and the SQLSTATE classes 08 (connection exception),
-// 53 (insufficient resources) and 57 (operator intervention, which includes statement timeouts).
-const OUTAGE_CODE = /^(ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN|ENOSPC|EDQUOT|(08|53|57)\w{3})$/;
+const NETWORK_OUTAGE_CODE = /^(ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN)$/;
+const DISK_OUTAGE_CODE = /^(ENOSPC|EDQUOT|EFBIG|EROFS|EIO|EMFILE|ENFILE)$/;
+// The SQLSTATE classes 08 (connection exception), 53 (insufficient resources), 57 (operator intervention, which
+// includes statement timeouts) and 58 (system error), and 25006 (read-only, as during a failover).
+const DATABASE_OUTAGE_CODE = /^((08|53|57|58)\w{3}|25006)$/;
+const OUTAGE_CODES = [NETWORK_OUTAGE_CODE, DISK_OUTAGE_CODE, DATABASE_OUTAGE_CODE];
 // pg gives these errors no code.
 const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded when|Query read timeout|Client has encountered)/;
 
@@ -51,6 +54,7 @@ export function convertToHttpError(error: unknown): HttpError {
   // The write raced with the deletion of the row that it references.
   if (code === FOREIGN_KEY_VIOLATION) return createNotFoundError();
   if (code === DEADLOCK_DETECTED) return createUnavailableError(error);
-  if (OUTAGE_CODE.test(code ?? '') || OUTAGE_MESSAGE.test(message ?? '')) return createUnavailableError(error);
+  if (OUTAGE_CODES.some((pattern) => pattern.test(code ?? ''))) return createUnavailableError(error);
+  if (OUTAGE_MESSAGE.test(message ?? '')) return createUnavailableError(error);
   return new HttpError(500, 'internal_error', 'Something went wrong. Try again.', { cause: error });
 }

@@ -31,6 +31,9 @@ export function handleError(logger: Logger): ErrorRequestHandler {
       return;
     }
 
+    // Closing a connection during an upload resets it, and the client never reads the response. On a connection
+    // that stays open, Node discards the rest of the body.
+    if (request.is('multipart') && !request.complete) response.set('Connection', 'keep-alive');
     // A route may have set cache headers before it failed.
     response.status(status).set('Cache-Control', 'no-store').removeHeader('ETag');
     if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));

@@ -1,11 +1,9 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { promisify } from 'node:util';
 import { formatMediaSizeError, MAX_MEDIA_BYTES, uploadQuerySchema, type MediaKind } from '@tiebeam/contracts';
 import { Router, type Request, type Response } from 'express';
 import multer, { MulterError } from 'multer';
 import { createUnavailableError, HttpError } from '../lib/errors';
+import { createUploadDirectory, deleteUploadDirectory } from '../lib/uploadDirectories';
 import { getUserId } from '../middleware/authentication';
 import { storeUpload } from '../services/mediaUploads';
 import type { ServerContext } from '../types/context';
@@ -57,13 +55,13 @@ export function createMediaUploadRouter(context: ServerContext): Router {
 
   router.post('/media', async (request, response) => {
     const { kind, name } = uploadQuerySchema.parse(request.query);
-    const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'tiebeam-upload-'));
+    const temporaryDirectory = await createUploadDirectory();
     try {
       const file = await receiveFile(request, response, kind, temporaryDirectory);
       const upload = { kind, filePath: file.path, fileName: name ?? file.originalname };
       response.status(201).json(await storeUpload(context, getUserId(request), upload));
     } finally {
-      await rm(temporaryDirectory, { recursive: true, force: true });
+      await deleteUploadDirectory(temporaryDirectory);
     }
   });
 
