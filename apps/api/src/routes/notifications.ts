@@ -9,13 +9,14 @@ export function createNotificationRouter({ pool }: ServerContext): Router {
   const router = Router();
 
   router.get('/me/notification-prefs', async (request, response) => {
-    response.json(await getNotificationPrefs(pool, getUserId(request)));
+    const userId = getUserId(request);
+    response.json({ userId, ...(await getNotificationPrefs(pool, userId)) });
   });
 
   router.put('/me/notification-prefs', async (request, response) => {
     const userId = getUserId(request);
     await updateNotificationPrefs(pool, userId, notificationPrefsUpdateSchema.parse(request.body));
-    response.json(await getNotificationPrefs(pool, userId));
+    response.json({ userId, ...(await getNotificationPrefs(pool, userId)) });
   });
 
   router.put('/me/push-token', async (request, response) => {
