@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
-import { useColors, useStyles } from '../hooks/useStyles';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { useStyles } from '../hooks/useStyles';
 import { defineStyles, radius, spacing, TOUCH_TARGET_SIZE } from '../theme';
 import type { IconName } from '../types/icons';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { PressableArea } from './PressableArea';
+import { Spinner } from './Spinner';
 
 const LABEL_COLORS = {
   primary: 'onPrimary',
@@ -38,7 +39,6 @@ export function ActionButton({
   style,
 }: Props): ReactElement {
   const styles = useStyles(buildStyles);
-  const colors = useColors();
   const labelColor = LABEL_COLORS[variant];
 
   return (
@@ -49,11 +49,7 @@ export function ActionButton({
       onPress={() => onPress()}
       style={[styles.button, styles[variant], style]}
     >
-      {isBusy ? (
-        <ActivityIndicator color={colors[labelColor]} />
-      ) : (
-        icon && <AppIcon name={icon} size={20} color={labelColor} />
-      )}
+      {isBusy ? <Spinner color={labelColor} /> : icon && <AppIcon name={icon} size={20} color={labelColor} />}
       <AppText weight="semibold" color={labelColor} isCentered style={styles.label}>
         {label}
       </AppText>

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing, TOUCH_TARGET_SIZE } from '../theme';
 import type { IconName } from '../types/icons';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { PressableArea } from './PressableArea';
+import { Spinner } from './Spinner';
 
 type Props = {
   icon: IconName;
@@ -37,7 +38,7 @@ export function ActionItem({ icon, label, detail, isDestructive, isBusy, hasChev
           </AppText>
         ) : null}
       </View>
-      {isBusy && <ActivityIndicator />}
+      {isBusy && <Spinner />}
       {hasChevron && <AppIcon name="chevron-forward" size={18} color="secondaryText" />}
     </PressableArea>
   );

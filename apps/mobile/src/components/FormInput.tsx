@@ -4,6 +4,7 @@ import { useColors, useStyles } from '../hooks/useStyles';
 import { defineStyles, fontFamilies, radius, spacing, textSizes, TOUCH_TARGET_SIZE } from '../theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
+import { FieldLabel } from './FieldLabel';
 
 type Props = TextInputProps & {
   label: string;
@@ -29,9 +30,7 @@ export function FormInput({
 
   return (
     <View style={[styles.container, containerStyle]}>
-      <AppText size="small" weight="medium">
-        {label}
-      </AppText>
+      <FieldLabel>{label}</FieldLabel>
       <InputComponent
         accessibilityLabel={label}
         placeholderTextColor={colors.secondaryText}

@@ -1,4 +1,4 @@
-import type { UserSummary } from '@tiebeam/contracts';
+import { joinDetails, type UserSummary } from '@tiebeam/contracts';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
@@ -20,7 +20,7 @@ export function PersonItem({ user, details = [], accessory, onPress }: Props): R
     <View style={styles.row}>
       <PressableArea
         aria-label={user.displayName}
-        accessibilityHint={details.join(', ')}
+        accessibilityHint={joinDetails(details)}
         onPress={onPress}
         style={styles.person}
       >

@@ -1,17 +1,15 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useColors } from '../hooks/useStyles';
+import { StyleSheet } from 'react-native';
 import { getErrorMessage, isAccessError, OFFLINE_MESSAGE } from '../lib/errors';
 import { spacing } from '../theme';
 import { EmptyListView } from './EmptyListView';
+import { Spinner } from './Spinner';
 
 type Props = { query: Pick<UseQueryResult, 'error' | 'fetchStatus'> & { refetch(): unknown } };
 
 /** The loading, offline or error state of a query for which `getVisibleData` returns undefined. */
 export function QueryStatusView({ query }: Props): ReactElement {
-  const colors = useColors();
-
   if (isAccessError(query.error)) return <EmptyListView icon="eye-off-outline" title={getErrorMessage(query.error)} />;
   if (query.fetchStatus === 'paused') {
     return (
@@ -31,7 +29,7 @@ export function QueryStatusView({ query }: Props): ReactElement {
       />
     );
   }
-  return <ActivityIndicator aria-label="Loading" color={colors.link} style={styles.spinner} />;
+  return <Spinner aria-label="Loading" style={styles.spinner} />;
 }
 
 const styles = StyleSheet.create({ spinner: { padding: spacing.xxl } });

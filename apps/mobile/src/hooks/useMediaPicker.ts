@@ -23,8 +23,7 @@ export function useMediaPicker(
   async function finishPick(assets: ImagePickerAsset[]): Promise<void> {
     await drafts.deleteDraft(DESTINATION_DRAFT_NAME);
     setIsImporting(true);
-    await importAssets(assets);
-    setIsImporting(false);
+    await importAssets(assets).finally(() => setIsImporting(false));
   }
 
   const recoverInterruptedPick = useEffectEvent(() => {

@@ -1,7 +1,8 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import type { Post, PostInput } from '@tiebeam/contracts';
 import { createPost, deletePost, fetchChapterPostPage, fetchFeedPage, fetchPost } from '../lib/api/posts';
-import { findListedPost, prependListedPost, removeListedPost } from '../lib/postCache';
+import { findListedItem } from '../lib/listedItems';
+import { prependListedPost, removeListedPost } from '../lib/postCache';
 import { postKeys } from '../lib/queryKeys/posts';
 import { useOverlay } from '../state/OverlayContext';
 import { useSession } from '../state/SessionContext';
@@ -26,7 +27,7 @@ export function usePost(postId: string): UseQueryResult<Post> {
   return useQuery({
     queryKey: postKeys.getPostKey(postId),
     queryFn: () => fetchPost(api, postId),
-    initialData: () => findListedPost(queryClient, postId),
+    initialData: () => findListedItem<Post>(queryClient, postKeys.lists, postId),
     initialDataUpdatedAt: 0,
   });
 }

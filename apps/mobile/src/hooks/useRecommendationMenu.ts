@@ -13,7 +13,7 @@ export function useRecommendationMenu(recommendation: Recommendation, onEdit: ()
   const deleteRecommendation = useDeleteRecommendation(subjectId);
   const setHidden = useSetRecommendationHidden(recommendation);
 
-  function confirmDelete(): void {
+  function confirmDeletion(): void {
     confirmDestructiveAction({
       title: 'Delete your recommendation?',
       message: 'It will be removed from their profile.',
@@ -25,7 +25,7 @@ export function useRecommendationMenu(recommendation: Recommendation, onEdit: ()
   if (userId === author.userId) {
     return [
       { label: 'Edit recommendation', icon: 'create-outline', onPress: onEdit },
-      { label: 'Delete recommendation', icon: 'trash-outline', isDestructive: true, onPress: confirmDelete },
+      { label: 'Delete recommendation', icon: 'trash-outline', isDestructive: true, onPress: confirmDeletion },
     ];
   }
 

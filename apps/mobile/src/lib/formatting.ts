@@ -1,4 +1,11 @@
-import { formatProfession, joinDetails, MEGABYTE, type Person } from '@tiebeam/contracts';
+import {
+  countCharacters,
+  formatProfession,
+  joinDetails,
+  MEGABYTE,
+  type Person,
+  type Project,
+} from '@tiebeam/contracts';
 import dayjs from 'dayjs';
 
 /** Returns "now", "5m", "2h", "3d", or the date from a week on. */
@@ -18,4 +25,13 @@ export function formatFileSize(sizeBytes: number): string {
 /** Returns the line under a member's name. A private profile has only its username. */
 export function formatPersonDetails({ profession, location, handle }: Person): string {
   return profession ? joinDetails([formatProfession(profession), location]) : `@${handle}`;
+}
+
+export function formatProjectDetails({ type, location, year }: Pick<Project, 'type' | 'location' | 'year'>): string {
+  return joinDetails([type, location, year]);
+}
+
+/** Returns "120 / 2,000". */
+export function formatCharacterCount(text: string, maxLength: number): string {
+  return `${countCharacters(text.trim()).toLocaleString('en-US')} / ${maxLength.toLocaleString('en-US')}`;
 }

@@ -24,12 +24,6 @@ function updateCachedQueries<Data>(
   }
 }
 
-export function findListedPost(queryClient: QueryClient, postId: string): Post | undefined {
-  return listCachedQueries<PagedData<Post>>(queryClient, postKeys.lists)
-    .flatMap(({ data }) => data.pages.flatMap((page) => page.items))
-    .find((post) => post.id === postId);
-}
-
 /** Returns the post with the viewer's like set to `isLiked`. Idempotent. */
 export function applyLike(post: Post, isLiked: boolean): Post {
   if (post.isLiked === isLiked) return post;

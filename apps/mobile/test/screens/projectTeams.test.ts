@@ -34,7 +34,7 @@ async function openActivity(user: TestUser) {
 async function pickMember({ owner, member }: { owner: TestUser; member: TestUser }) {
   await openProject(owner);
   await pressButton('Add team member');
-  await enterText('Search by name or username', member.handle);
+  await enterText('Name or username', member.handle);
   await pressButton(member.displayName);
 }
 

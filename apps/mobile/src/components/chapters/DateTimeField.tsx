@@ -7,6 +7,7 @@ import { defineStyles, radius, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 import { FieldError } from '../FieldError';
+import { FieldLabel } from '../FieldLabel';
 import { PressableArea } from '../PressableArea';
 
 const PICKER_BUTTONS = [
@@ -37,9 +38,7 @@ export function DateTimeField({ label, value, error, onChange }: Props): ReactEl
 
   return (
     <View style={styles.container}>
-      <AppText size="small" weight="medium">
-        {label}
-      </AppText>
+      <FieldLabel>{label}</FieldLabel>
       <View style={styles.buttons}>
         {PICKER_BUTTONS.map(({ mode, icon, formatValue }) => (
           <PressableArea

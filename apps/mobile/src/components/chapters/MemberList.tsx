@@ -6,7 +6,7 @@ import { useSession } from '../../state/SessionContext';
 import { EmptyListView } from '../EmptyListView';
 import { FLOATING_BUTTON_INSET, FloatingButton } from '../FloatingButton';
 import { PersonItem } from '../PersonItem';
-import { MemberActions } from './MemberActions';
+import { MemberMenuButton } from './MemberMenuButton';
 import { SectionedList } from './SectionedList';
 
 function getSectionTitle({ state, role }: ChapterMember): string {
@@ -42,7 +42,7 @@ export function MemberList({ chapter, onRefresh }: Props): ReactElement {
           <PersonItem
             user={member}
             details={[member.headline || `@${member.handle}`]}
-            accessory={isAdmin && member.userId !== userId && <MemberActions member={member} />}
+            accessory={isAdmin && member.userId !== userId && <MemberMenuButton member={member} />}
             onPress={() => navigation.navigate('Profile', { userId: member.userId })}
           />
         )}

@@ -6,9 +6,9 @@ import { useSession } from '../../state/SessionContext';
 import { EmptyListView } from '../EmptyListView';
 import { OwnProfileActions } from '../profile/OwnProfileActions';
 import { ProfileView } from '../profile/ProfileView';
-import { QueryStatusView } from '../QueryStatusView';
+import { QueryStatusScreen } from '../QueryStatusScreen';
 import { StackScreenLayout } from '../StackScreenLayout';
-import { MemberActions } from './MemberActions';
+import { MemberProfileActions } from './MemberProfileActions';
 import { PrivateProfileView } from './PrivateProfileView';
 import { ProfileMenuButton } from './ProfileMenuButton';
 
@@ -20,19 +20,13 @@ export function MemberProfile({ userId }: Props): ReactElement {
   const profileQuery = useProfile(userId);
   const profile = getVisibleData(profileQuery);
 
-  if (!profile) {
-    return (
-      <StackScreenLayout title="Profile">
-        <QueryStatusView query={profileQuery} />
-      </StackScreenLayout>
-    );
-  }
+  if (!profile) return <QueryStatusScreen title="Profile" query={profileQuery} />;
   return (
     <StackScreenLayout title={`@${profile.handle}`} actions={<ProfileMenuButton user={profile} />}>
       {isFullProfile(profile) ? (
         <ProfileView
           profile={profile}
-          actions={isOwnProfile ? <OwnProfileActions /> : <MemberActions profile={profile} />}
+          actions={isOwnProfile ? <OwnProfileActions /> : <MemberProfileActions profile={profile} />}
           emptyPortfolioView={<EmptyListView icon="images-outline" title="No projects yet" />}
           onRefresh={profileQuery.refetch}
         />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { PhotoPicker } from '../../hooks/usePhotoPicker';
 import { useStyles } from '../../hooks/useStyles';
 import { moveItem } from '../../lib/arrays';
@@ -9,9 +9,10 @@ import { useSession } from '../../state/SessionContext';
 import { defineStyles, radius, spacing } from '../../theme';
 import type { DraftPhoto } from '../../types/photos';
 import { AppIcon } from '../AppIcon';
-import { AppText } from '../AppText';
 import { FieldError } from '../FieldError';
+import { FieldLabel } from '../FieldLabel';
 import { PressableArea } from '../PressableArea';
+import { Spinner } from '../Spinner';
 import { DraftPhotoTile } from './DraftPhotoTile';
 
 const COLUMN_COUNT = 4;
@@ -65,9 +66,9 @@ export function PhotoListField({ photos, maxCount, picker, hasCover = false, err
 
   return (
     <View style={styles.field}>
-      <AppText size="small" weight="medium">
+      <FieldLabel>
         Photos · {photos.length} of {maxCount}
-      </AppText>
+      </FieldLabel>
       {/* A menu opened during an import would act on an outdated list. */}
       <View style={[styles.grid, picker.isImporting && styles.locked]}>
         {photos.map((photo, index) => (
@@ -87,7 +88,7 @@ export function PhotoListField({ photos, maxCount, picker, hasCover = false, err
             onPress={() => showMenu({ items: picker.menuItems })}
             style={[styles.addTile, { width: tileSize, height: tileSize }]}
           >
-            {picker.isImporting ? <ActivityIndicator /> : <AppIcon name="camera-outline" size={26} color="link" />}
+            {picker.isImporting ? <Spinner /> : <AppIcon name="camera-outline" size={26} color="link" />}
           </PressableArea>
         )}
       </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useStyles } from '../../hooks/useStyles';
 import { useOverlay, type MenuItem } from '../../state/OverlayContext';
@@ -9,6 +9,7 @@ import type { DraftPhoto } from '../../types/photos';
 import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 import { PressableArea } from '../PressableArea';
+import { Spinner } from '../Spinner';
 import { DraftPhotoImage } from './DraftPhotoImage';
 
 const PREVIEW_SIZE = 72;
@@ -65,7 +66,7 @@ export function SinglePhotoField({ kind, destination, photos, onChange }: Props)
       <AppText weight="semibold" color="link">
         {label}
       </AppText>
-      {picker.isImporting && <ActivityIndicator />}
+      {picker.isImporting && <Spinner />}
     </PressableArea>
   );
 }

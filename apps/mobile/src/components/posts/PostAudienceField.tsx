@@ -1,12 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useChapters } from '../../hooks/useChapters';
-import { spacing } from '../../theme';
 import { ActionItem } from '../ActionItem';
-import { AppText } from '../AppText';
 import { ModalSheet } from '../ModalSheet';
 import { Panel } from '../Panel';
 import { QueryStatusView } from '../QueryStatusView';
+import { SheetTitle } from '../SheetTitle';
 
 /** A null `chapterId` is everyone who can view the user's profile. */
 type Props = { chapterId: string | null; onChange(chapterId: string | null): void };
@@ -36,9 +34,7 @@ export function PostAudienceField({ chapterId, onChange }: Props): ReactElement 
       </Panel>
       {isSheetOpen && (
         <ModalSheet onClose={() => setIsSheetOpen(false)}>
-          <AppText role="heading" size="heading" weight="semibold" style={styles.title}>
-            Who can see this post?
-          </AppText>
+          <SheetTitle>Who can see this post?</SheetTitle>
           <ActionItem icon="globe-outline" label="Everyone" onPress={() => selectAudience(null)} />
           {chapters?.map(({ id, name }) => (
             <ActionItem key={id} icon="business-outline" label={name} onPress={() => selectAudience(id)} />
@@ -57,5 +53,3 @@ export function PostAudienceField({ chapterId, onChange }: Props): ReactElement 
     </>
   );
 }
-
-const styles = StyleSheet.create({ title: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm } });

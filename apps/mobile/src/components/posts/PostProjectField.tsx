@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useAllOwnProjects } from '../../hooks/useProjects';
 import { spacing } from '../../theme';
 import { ActionButton } from '../ActionButton';
-import { AppText } from '../AppText';
 import { FieldError } from '../FieldError';
+import { FieldLabel } from '../FieldLabel';
 import { IconButton } from '../IconButton';
 import { LinkCard } from '../LinkCard';
 import { PostProjectSheet } from './PostProjectSheet';
@@ -26,9 +26,7 @@ export function PostProjectField({ projectId, error, onChange }: Props): ReactEl
 
   return (
     <View style={styles.field}>
-      <AppText size="small" weight="medium">
-        Project
-      </AppText>
+      <FieldLabel>Project</FieldLabel>
       {projectId ? (
         <View style={styles.row}>
           <View style={styles.card}>

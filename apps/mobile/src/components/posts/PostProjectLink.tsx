@@ -1,6 +1,7 @@
-import { joinDetails, type PostProject } from '@tiebeam/contracts';
+import type { PostProject } from '@tiebeam/contracts';
 import type { ReactElement } from 'react';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { formatProjectDetails } from '../../lib/formatting';
 import { LinkCard } from '../LinkCard';
 
 type Props = { project: PostProject };
@@ -14,7 +15,7 @@ export function PostProjectLink({ project }: Props): ReactElement {
   return (
     <LinkCard
       title={project.title}
-      subtitle={joinDetails([project.type, project.location, project.year])}
+      subtitle={formatProjectDetails(project)}
       photoKey={project.coverKey}
       onPress={() => navigation.navigate('Project', { projectId: project.id })}
     />

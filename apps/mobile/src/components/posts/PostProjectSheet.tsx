@@ -1,15 +1,15 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
-import { joinDetails } from '@tiebeam/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAllOwnProjects } from '../../hooks/useProjects';
+import { formatProjectDetails } from '../../lib/formatting';
 import { spacing } from '../../theme';
-import { AppText } from '../AppText';
 import { EmptyListView } from '../EmptyListView';
 import { LinkCard } from '../LinkCard';
 import { ModalSheet } from '../ModalSheet';
 import { QueryStatusView } from '../QueryStatusView';
+import { SheetTitle } from '../SheetTitle';
 
 type Props = { onSelect(projectId: string): void; onClose(): void };
 
@@ -20,9 +20,7 @@ export function PostProjectSheet({ onSelect, onClose }: Props): ReactElement {
 
   return (
     <ModalSheet height="60%" onClose={onClose}>
-      <AppText role="heading" size="heading" weight="semibold" style={styles.title}>
-        Your projects
-      </AppText>
+      <SheetTitle>Your projects</SheetTitle>
       <FlashList
         data={projectsQuery.data}
         keyExtractor={(project) => project.id}
@@ -31,7 +29,7 @@ export function PostProjectSheet({ onSelect, onClose }: Props): ReactElement {
           <View style={styles.row}>
             <LinkCard
               title={project.title}
-              subtitle={joinDetails([project.type, project.location, project.year])}
+              subtitle={formatProjectDetails(project)}
               photoKey={project.photoKeys[0]}
               onPress={() => onSelect(project.id)}
             />
@@ -54,6 +52,5 @@ export function PostProjectSheet({ onSelect, onClose }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  title: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

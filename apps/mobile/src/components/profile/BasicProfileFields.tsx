@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ProfileForm } from '../../hooks/useProfileForm';
 import { bindInput, getFieldError } from '../../hooks/useSubmitForm';
-import { AppText } from '../AppText';
 import { FieldError } from '../FieldError';
+import { FieldLabel } from '../FieldLabel';
 import { FormInput } from '../FormInput';
 import { SinglePhotoField } from '../photos/SinglePhotoField';
 import { PillGroup } from '../PillGroup';
@@ -32,9 +32,7 @@ export function BasicProfileFields({ form }: Props): ReactElement {
       <form.Field name="profession">
         {(field) => (
           <View>
-            <AppText size="small" weight="medium">
-              Profession
-            </AppText>
+            <FieldLabel>Profession</FieldLabel>
             <PillGroup
               label="Profession"
               options={PROFESSION_OPTIONS}

@@ -9,6 +9,7 @@ import { defineStyles, radius, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 import { FieldError } from '../FieldError';
+import { FieldLabel } from '../FieldLabel';
 import { IconButton } from '../IconButton';
 import { PressableArea } from '../PressableArea';
 
@@ -45,9 +46,7 @@ export function CredentialExpiryField({ value, error, onChange }: Props): ReactE
 
   return (
     <View style={styles.container}>
-      <AppText size="small" weight="medium">
-        Expiry date
-      </AppText>
+      <FieldLabel>Expiry date</FieldLabel>
       <View style={styles.field}>
         <PressableArea aria-label={`Expiry date, ${valueText}`} onPress={togglePicker} style={styles.value}>
           <AppIcon name="calendar-outline" size={20} color="secondaryText" />

@@ -15,6 +15,7 @@ import { useDraftForm } from '../../hooks/useDraftForm';
 import { useSaveRecommendation } from '../../hooks/useRecommendations';
 import { bindInput } from '../../hooks/useSubmitForm';
 import { fetchAuthoredRecommendation } from '../../lib/api/recommendations';
+import { formatCharacterCount } from '../../lib/formatting';
 import { useOverlay } from '../../state/OverlayContext';
 import { useSession } from '../../state/SessionContext';
 import { spacing } from '../../theme';
@@ -22,6 +23,7 @@ import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { DraftNotice } from '../DraftNotice';
 import { ErrorNotice } from '../ErrorNotice';
+import { FieldLabel } from '../FieldLabel';
 import { FormInput } from '../FormInput';
 import { IconButton } from '../IconButton';
 import { ModalSheet } from '../ModalSheet';
@@ -34,7 +36,7 @@ function formatLengthHint(text: string): string {
   if (characterCount < LIMITS.minRecommendationLength) {
     return `${characterCount} of at least ${LIMITS.minRecommendationLength} characters`;
   }
-  return `${characterCount.toLocaleString('en-US')} / ${LIMITS.maxRecommendationLength.toLocaleString('en-US')}`;
+  return formatCharacterCount(text, LIMITS.maxRecommendationLength);
 }
 
 function buildRecommendationValues(recommendation: Recommendation | null): RecommendationInput {
@@ -75,9 +77,7 @@ export function RecommendSheet({ subject, recommendation, onClose }: Props): Rea
       </View>
       <View style={styles.fields}>
         <View>
-          <AppText size="small" weight="medium">
-            Your relationship to them
-          </AppText>
+          <FieldLabel>Your relationship to them</FieldLabel>
           <form.Field name="relationship">
             {(field) => (
               <PillGroup

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { EventActions } from '../../components/chapters/EventActions';
+import { EventMenuButton } from '../../components/chapters/EventMenuButton';
 import { EventDetails } from '../../components/chapters/EventDetails';
 import { SectionedList } from '../../components/chapters/SectionedList';
 import { EmptyListView } from '../../components/EmptyListView';
 import { PersonItem } from '../../components/PersonItem';
-import { QueryStatusView } from '../../components/QueryStatusView';
+import { QueryStatusScreen } from '../../components/QueryStatusScreen';
 import { StackScreenLayout } from '../../components/StackScreenLayout';
 import { useEvent, useRsvps } from '../../hooks/useEvents';
 import { RSVP_LABELS } from '../../lib/eventFormatting';
@@ -16,16 +16,10 @@ export function ChapterEventScreen({ navigation, route }: ScreenProps<'ChapterEv
   const rsvpsQuery = useRsvps(route.params.eventId);
   const event = getVisibleData(eventQuery);
 
-  if (!event) {
-    return (
-      <StackScreenLayout title="Event">
-        <QueryStatusView query={eventQuery} />
-      </StackScreenLayout>
-    );
-  }
+  if (!event) return <QueryStatusScreen title="Event" query={eventQuery} />;
 
   return (
-    <StackScreenLayout title="Event" actions={<EventActions event={event} />}>
+    <StackScreenLayout title="Event" actions={<EventMenuButton event={event} />}>
       <SectionedList
         query={rsvpsQuery}
         keyExtractor={(rsvp) => rsvp.userId}

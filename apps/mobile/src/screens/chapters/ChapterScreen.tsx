@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { ChapterActions } from '../../components/chapters/ChapterActions';
+import { ChapterMenuButton } from '../../components/chapters/ChapterMenuButton';
 import { ChapterHeading } from '../../components/chapters/ChapterHeading';
 import { EventList } from '../../components/chapters/EventList';
 import { FileList } from '../../components/chapters/FileList';
@@ -8,7 +8,7 @@ import { InvitationCard } from '../../components/chapters/InvitationCard';
 import { MemberList } from '../../components/chapters/MemberList';
 import { EmptyListView } from '../../components/EmptyListView';
 import { ChapterPostList } from '../../components/posts/ChapterPostList';
-import { QueryStatusView } from '../../components/QueryStatusView';
+import { QueryStatusScreen } from '../../components/QueryStatusScreen';
 import { StackScreenLayout } from '../../components/StackScreenLayout';
 import { TabStrip } from '../../components/TabStrip';
 import { useChapter } from '../../hooks/useChapters';
@@ -30,13 +30,7 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): Re
   const chapterQuery = useChapter(chapterId);
   const chapter = getVisibleData(chapterQuery);
 
-  if (!chapter) {
-    return (
-      <StackScreenLayout title="Chapter">
-        <QueryStatusView query={chapterQuery} />
-      </StackScreenLayout>
-    );
-  }
+  if (!chapter) return <QueryStatusScreen title="Chapter" query={chapterQuery} />;
 
   if (chapter.state === 'invited') {
     return (
@@ -56,7 +50,7 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): Re
   return (
     <StackScreenLayout
       title={<></>}
-      actions={<ChapterActions chapter={chapter} />}
+      actions={<ChapterMenuButton chapter={chapter} />}
       headerContent={<ChapterHeading chapter={chapter} />}
     >
       <TabStrip

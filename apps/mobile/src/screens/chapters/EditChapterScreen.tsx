@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { ChapterEditor } from '../../components/chapters/ChapterEditor';
-import { QueryStatusView } from '../../components/QueryStatusView';
-import { StackScreenLayout } from '../../components/StackScreenLayout';
+import { QueryStatusScreen } from '../../components/QueryStatusScreen';
 import { useChapter } from '../../hooks/useChapters';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { ScreenProps } from '../../types/navigation';
@@ -11,9 +10,5 @@ export function EditChapterScreen({ route }: ScreenProps<'EditChapter'>): ReactE
   const chapterQuery = useChapter(route.params.chapterId);
 
   if (chapterQuery.data) return <ChapterEditor chapter={chapterQuery.data} onSaved={closeScreen} />;
-  return (
-    <StackScreenLayout title="Edit Chapter">
-      <QueryStatusView query={chapterQuery} />
-    </StackScreenLayout>
-  );
+  return <QueryStatusScreen title="Edit Chapter" query={chapterQuery} />;
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { EventEditor } from '../../components/chapters/EventEditor';
-import { QueryStatusView } from '../../components/QueryStatusView';
-import { StackScreenLayout } from '../../components/StackScreenLayout';
+import { QueryStatusScreen } from '../../components/QueryStatusScreen';
 import { useEvent } from '../../hooks/useEvents';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -9,9 +8,5 @@ export function EditEventScreen({ route }: ScreenProps<'EditEvent'>): ReactEleme
   const eventQuery = useEvent(route.params.eventId);
 
   if (eventQuery.data) return <EventEditor chapterId={eventQuery.data.chapterId} event={eventQuery.data} />;
-  return (
-    <StackScreenLayout title="Edit event">
-      <QueryStatusView query={eventQuery} />
-    </StackScreenLayout>
-  );
+  return <QueryStatusScreen title="Edit event" query={eventQuery} />;
 }

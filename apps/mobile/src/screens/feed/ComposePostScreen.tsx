@@ -1,4 +1,4 @@
-import { countCharacters, hasPostContent, LIMITS, postFieldsSchema } from '@tiebeam/contracts';
+import { hasPostContent, LIMITS, postFieldsSchema } from '@tiebeam/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { FormInput } from '../../components/FormInput';
@@ -11,14 +11,11 @@ import { useDraftForm } from '../../hooks/useDraftForm';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { usePublishPost } from '../../hooks/usePosts';
 import { bindInput, getFieldError } from '../../hooks/useSubmitForm';
+import { formatCharacterCount } from '../../lib/formatting';
 import type { ScreenProps } from '../../types/navigation';
 import type { DraftPhoto } from '../../types/photos';
 
 type PostValues = { chapterId: string | null; text: string; photos: DraftPhoto[]; projectId: string | null };
-
-function formatCharacterCount(text: string): string {
-  return `${countCharacters(text.trim()).toLocaleString('en-US')} / ${LIMITS.postLength.toLocaleString('en-US')}`;
-}
 
 /** The input has no maxLength, which would silently cut pasted text, so its error shows while typing. */
 function findTextError(text: string): string | undefined {
@@ -66,7 +63,7 @@ export function ComposePostScreen({ route }: ScreenProps<'ComposePost'>): ReactE
             placeholder="Share progress, a detail or a question"
             {...bindInput(field)}
             error={getFieldError(field) ?? findTextError(field.state.value)}
-            hint={formatCharacterCount(field.state.value)}
+            hint={formatCharacterCount(field.state.value, LIMITS.postLength)}
             autoFocus={!hasDraft}
             multiline
             style={styles.text}

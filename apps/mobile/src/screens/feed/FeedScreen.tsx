@@ -5,11 +5,13 @@ import { IconButton } from '../../components/IconButton';
 import { PostList } from '../../components/posts/PostList';
 import { TabScreenLayout } from '../../components/TabScreenLayout';
 import { useFeed } from '../../hooks/usePosts';
+import { useRefetchOnTabPress } from '../../hooks/useRefetchOnTabPress';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 
 export function FeedScreen(): ReactElement {
   const navigation = useStackNavigation();
   const feedQuery = useFeed();
+  useRefetchOnTabPress(feedQuery.refetch);
 
   return (
     <TabScreenLayout

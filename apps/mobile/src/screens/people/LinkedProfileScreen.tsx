@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { MemberProfile } from '../../components/people/MemberProfile';
-import { QueryStatusView } from '../../components/QueryStatusView';
-import { StackScreenLayout } from '../../components/StackScreenLayout';
+import { QueryStatusScreen } from '../../components/QueryStatusScreen';
 import { useHandleOwnerId } from '../../hooks/useProfiles';
 import { getVisibleData } from '../../lib/queryData';
 import type { ScreenProps } from '../../types/navigation';
@@ -11,9 +10,5 @@ export function LinkedProfileScreen({ route }: ScreenProps<'LinkedProfile'>): Re
   const userId = getVisibleData(ownerQuery);
 
   if (userId) return <MemberProfile key={userId} userId={userId} />;
-  return (
-    <StackScreenLayout title={`@${route.params.handle}`}>
-      <QueryStatusView query={ownerQuery} />
-    </StackScreenLayout>
-  );
+  return <QueryStatusScreen title={`@${route.params.handle}`} query={ownerQuery} />;
 }

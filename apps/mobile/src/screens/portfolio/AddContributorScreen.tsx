@@ -1,6 +1,7 @@
 import type { Person } from '@tiebeam/contracts';
 import { useState, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
+import { Divider } from '../../components/Divider';
 import { EmptyListView } from '../../components/EmptyListView';
 import { PagedList } from '../../components/PagedList';
 import { PersonItem } from '../../components/PersonItem';
@@ -46,18 +47,17 @@ export function AddContributorScreen({ route }: ScreenProps<'AddContributor'>): 
   return (
     <StackScreenLayout
       title="Add team member"
-      headerContent={
-        <SearchInput placeholder="Search by name or username" value={searchText} onChangeText={setSearchText} />
-      }
+      headerContent={<SearchInput placeholder="Name or username" value={searchText} onChangeText={setSearchText} />}
     >
       <PagedList
         query={peopleQuery}
         keyExtractor={(person) => person.userId}
         renderItem={renderPerson}
+        ItemSeparatorComponent={Divider}
         emptyView={
           <EmptyListView
             icon="people-outline"
-            title={searchText.trim() ? 'Nobody matches that' : 'Who worked on this with you?'}
+            title={searchText.trim() ? 'Nobody found' : 'Who worked on this with you?'}
             message="Search for any Tiebeam member by name or username."
           />
         }

@@ -1,16 +1,11 @@
 import type { ReactElement } from 'react';
 import { CardEditor } from '../../components/card/CardEditor';
-import { QueryStatusView } from '../../components/QueryStatusView';
-import { StackScreenLayout } from '../../components/StackScreenLayout';
+import { QueryStatusScreen } from '../../components/QueryStatusScreen';
 import { useCard } from '../../hooks/useCard';
 
 export function CardStudioScreen(): ReactElement {
   const cardQuery = useCard();
 
   if (cardQuery.data) return <CardEditor card={cardQuery.data} />;
-  return (
-    <StackScreenLayout title="Business Card">
-      <QueryStatusView query={cardQuery} />
-    </StackScreenLayout>
-  );
+  return <QueryStatusScreen title="Business Card" query={cardQuery} />;
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { ProjectEditor } from '../../components/projects/ProjectEditor';
-import { QueryStatusView } from '../../components/QueryStatusView';
-import { StackScreenLayout } from '../../components/StackScreenLayout';
+import { QueryStatusScreen } from '../../components/QueryStatusScreen';
 import { useProject } from '../../hooks/useProjects';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -9,9 +8,5 @@ export function EditProjectScreen({ route }: ScreenProps<'EditProject'>): ReactE
   const projectQuery = useProject(route.params.projectId);
 
   if (projectQuery.data) return <ProjectEditor project={projectQuery.data} />;
-  return (
-    <StackScreenLayout title="Edit project">
-      <QueryStatusView query={projectQuery} />
-    </StackScreenLayout>
-  );
+  return <QueryStatusScreen title="Edit project" query={projectQuery} />;
 }

@@ -5,7 +5,7 @@ import { PersonItem } from '../../components/PersonItem';
 import { ProjectActions } from '../../components/projects/ProjectActions';
 import { ProjectFacts } from '../../components/projects/ProjectFacts';
 import { ProjectGallery } from '../../components/projects/ProjectGallery';
-import { QueryStatusView } from '../../components/QueryStatusView';
+import { QueryStatusScreen } from '../../components/QueryStatusScreen';
 import { StackScreenLayout } from '../../components/StackScreenLayout';
 import { ProjectTeam } from '../../components/team/ProjectTeam';
 import { useProject } from '../../hooks/useProjects';
@@ -17,12 +17,7 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
   const projectQuery = useProject(route.params.projectId);
   const project = getVisibleData(projectQuery);
 
-  if (!project)
-    return (
-      <StackScreenLayout title="Project">
-        <QueryStatusView query={projectQuery} />
-      </StackScreenLayout>
-    );
+  if (!project) return <QueryStatusScreen title="Project" query={projectQuery} />;
   return (
     <StackScreenLayout title="Project" actions={<ProjectActions project={project} />}>
       <ScrollView>

@@ -15,7 +15,7 @@ import { ConnectButtons } from './ConnectButtons';
 type Props = { profile: Profile };
 
 /** The actions on another member's profile, and the sheets that they open. */
-export function MemberActions({ profile }: Props): ReactElement {
+export function MemberProfileActions({ profile }: Props): ReactElement {
   const { showToast } = useOverlay();
   const { data: recommendation = null } = useAuthoredRecommendation(profile.userId);
   const [openSheet, setOpenSheet] = useState<'card' | 'recommend' | null>(null);

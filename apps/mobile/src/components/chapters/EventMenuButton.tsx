@@ -11,7 +11,7 @@ import { IconButton } from '../IconButton';
 type Props = { event: ChapterEvent };
 
 /** The header button of the event screen, which only an admin sees. */
-export function EventActions({ event }: Props): ReactElement | null {
+export function EventMenuButton({ event }: Props): ReactElement | null {
   const navigation = useStackNavigation();
   const closeScreen = useCloseScreen();
   const { showMenu } = useOverlay();

@@ -19,7 +19,7 @@ const PROMOTION_MESSAGE = 'If you are the only admin, the longest-standing membe
 type Props = { chapter: Chapter };
 
 /** The header button of the Chapter screen. */
-export function ChapterActions({ chapter }: Props): ReactElement {
+export function ChapterMenuButton({ chapter }: Props): ReactElement {
   const navigation = useStackNavigation();
   const closeScreen = useCloseScreen();
   const { showMenu } = useOverlay();

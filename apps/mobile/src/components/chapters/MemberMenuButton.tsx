@@ -8,7 +8,7 @@ import { IconButton } from '../IconButton';
 type Props = { member: ChapterMember };
 
 /** An admin's menu for another member or an invitee. */
-export function MemberActions({ member }: Props): ReactElement {
+export function MemberMenuButton({ member }: Props): ReactElement {
   const { showMenu } = useOverlay();
   const changeRole = useChangeMemberRole();
   const removeMember = useRemoveMember();
