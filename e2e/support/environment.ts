@@ -2,23 +2,14 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express from 'express';
 import { chromium, type BrowserContextOptions } from 'playwright-core';
-import which from 'which';
 import { createSession } from '../../apps/api/src/services/sessions';
 import { addPreviewSupport } from '../../dev/api/previewSupport';
 import { startTemporaryServer } from '../../dev/api/temporaryServer';
 import { seedDemoData } from '../../dev/seed';
+import { findChromium } from './chromium';
 import { PREVIEW_DIRECTORY } from './directories';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 const PHONE_OPTIONS = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2 };
-
-function findChromium(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ||
-    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
-  if (!executablePath) throw new Error(`None of ${CHROMIUM_COMMANDS.join(', ')} is on PATH; set CHROMIUM_PATH`);
-  return executablePath;
-}
 
 /** Starts a seeded API, a static server for the exported preview, and Chromium. */
 export async function startBrowserEnvironment() {

@@ -1,9 +1,12 @@
+import { globalAgent } from 'node:http';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { Alert } from 'react-native';
 import { resetDevice } from '../support/device';
 
 configure({ asyncUtilTimeout: 20_000 });
+// React captures a stack for each element in development, which is slow at Jest's depth of 100.
+Error.stackTraceLimit = 12;
 
 beforeEach(async () => {
   // The app talks to a real server, so responses update it at any time, not only inside act().
@@ -13,3 +16,6 @@ beforeEach(async () => {
   resetDevice();
   await AsyncStorage.clear();
 });
+
+// The agent outlives a test file, and each file's copy of axios would add listeners to its idle sockets.
+afterAll(() => globalAgent.destroy());

@@ -38,7 +38,13 @@ jest.mock('expo-image', () => {
   function Image(props: object) {
     return mockCreateElement(View, { testID: 'image', ...props });
   }
-  return { Image: Object.assign(Image, { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() }) };
+  return {
+    Image: Object.assign(Image, {
+      clearDiskCache: jest.fn(),
+      clearMemoryCache: jest.fn(),
+      writeToCacheAsync: jest.fn(async () => undefined),
+    }),
+  };
 });
 
 jest.mock('expo-image-picker', () => ({
