@@ -1,8 +1,9 @@
 import supertest from 'supertest';
 import type { TemporaryServer } from '../../../../dev/api/temporaryServer';
-import { createTestChapter, createTestEvent, createTestFile, createTestInvitee, uploadTestFile } from './chapters';
+import { createTestChapter, createTestEvent, createTestFile, createTestInvitee } from './chapters';
 import { postGroup } from './chats';
 import { postContributor } from './contributors';
+import { uploadTestFile } from './media';
 import { createTestPost } from './posts';
 import { createTestProject } from './projects';
 import { createTestContent } from './safety';
