@@ -46,6 +46,10 @@ describe('AndroidManifest.xml', () => {
     assert.match(manifest, /android:allowBackup="false"/);
   });
 
+  it('keeps the layout left to right', () => {
+    assert.match(manifest, /android:supportsRtl="false"/);
+  });
+
   it('claims no web host, so a QR code opens in a browser', () => {
     assert.doesNotMatch(manifest, /android:host=/);
   });
