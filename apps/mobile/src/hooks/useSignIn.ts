@@ -1,6 +1,6 @@
 import { codeRequestSchema, codeVerificationSchema } from '@tiebeam/contracts';
 import { requestSignInCode, verifySignInCode } from '../lib/api/auth';
-import { createApiClient } from '../lib/api/client';
+import { createHttpClient } from '../lib/api/client';
 import { useAdapters } from '../state/AdaptersContext';
 import { useAuth } from '../state/AuthContext';
 
@@ -17,13 +17,13 @@ export function useSignIn(): SignIn {
   return {
     async requestCode(typedEmail) {
       const { email } = codeRequestSchema.parse({ email: typedEmail });
-      await requestSignInCode(createApiClient(adapters), email);
+      await requestSignInCode(createHttpClient(adapters), email);
       return email;
     },
 
     async submitCode(email, typedCode) {
       const verification = codeVerificationSchema.parse({ email, code: typedCode });
-      await startSession(await verifySignInCode(createApiClient(adapters), verification));
+      await startSession(await verifySignInCode(createHttpClient(adapters), verification));
     },
   };
 }

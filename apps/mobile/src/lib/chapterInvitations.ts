@@ -1,6 +1,6 @@
 import { handleSchema, normalizePastedText } from '@tiebeam/contracts';
 import { inviteMember } from './api/chapters';
-import type { ApiClient } from './api/client';
+import type { HttpClient } from './api/client';
 import { getErrorMessage, isTransientError } from './errors';
 
 export type InvitationFailure = { typedHandle: string; message: string };
@@ -19,7 +19,7 @@ export function splitHandleList(text: string): string[] {
 
 /** Returns the refused handles. Rejects on a transient error, after which the same list can be sent again. */
 export async function inviteHandles(
-  api: ApiClient,
+  api: HttpClient,
   chapterId: string,
   typedHandles: string[],
 ): Promise<InvitationFailure[]> {

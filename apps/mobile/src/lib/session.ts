@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { SignInResult } from '@tiebeam/contracts';
 import { Image } from 'expo-image';
 import type { AppAdapters } from '../types/adapters';
-import { createApiClient, type ApiClient } from './api/client';
+import { createHttpClient, type HttpClient } from './api/client';
 import { createTransferClient, type TransferClient } from './api/transfers';
 import { loadDraftStore, type DraftStore } from './drafts';
 import { createPhotoUploader, type PhotoUploader } from './photoUploader';
@@ -12,7 +12,7 @@ import { clearUserStorage } from './userStorage';
 /** Everything that belongs to one signed-in user. */
 export type Session = SignInResult & {
   authHeaders: Record<string, string>;
-  api: ApiClient;
+  api: HttpClient;
   transfers: TransferClient;
   queryClient: QueryClient;
   drafts: DraftStore;
@@ -51,7 +51,7 @@ export async function openSession(
     userId,
     token,
     authHeaders: authorization.headers,
-    api: createApiClient(adapters, authorization),
+    api: createHttpClient(adapters, authorization),
     transfers,
     queryClient: cache.queryClient,
     drafts,

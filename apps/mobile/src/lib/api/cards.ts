@@ -1,10 +1,10 @@
 import type { Card, CardInput } from '@tiebeam/contracts';
-import type { ApiClient } from './client';
+import type { HttpClient } from './client';
 
-export async function fetchCard(api: ApiClient): Promise<Card> {
+export async function fetchCard(api: HttpClient): Promise<Card> {
   return (await api.get<Card>('/me/card')).data;
 }
 
-export async function saveCard(api: ApiClient, input: CardInput): Promise<Card> {
+export async function saveCard(api: HttpClient, input: CardInput): Promise<Card> {
   return (await api.put<Card>('/me/card', input)).data;
 }

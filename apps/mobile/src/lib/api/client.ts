@@ -4,12 +4,12 @@ import { createOfflineError, createResponseError } from '../errors';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
-export type ApiClient = AxiosInstance;
+export type HttpClient = AxiosInstance;
 
 export type Authorization = { headers: Record<string, string>; onUnauthorized(): void };
 
 /** Every failed call rejects with a RequestError. */
-export function createApiClient({ serverUrl, httpAdapter }: AppAdapters, authorization?: Authorization): ApiClient {
+export function createHttpClient({ serverUrl, httpAdapter }: AppAdapters, authorization?: Authorization): HttpClient {
   const api = createAxiosInstance({
     baseURL: serverUrl,
     adapter: httpAdapter,

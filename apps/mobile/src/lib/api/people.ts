@@ -1,13 +1,13 @@
 import type { FollowListKind, FollowStatus, Page, PeopleFilter, Person, SuggestedPerson } from '@tiebeam/contracts';
 import type { Cursor } from '../queryData';
-import type { ApiClient } from './client';
+import type { HttpClient } from './client';
 
-export async function searchPeople(api: ApiClient, filter: PeopleFilter, cursor: Cursor): Promise<Page<Person>> {
+export async function searchPeople(api: HttpClient, filter: PeopleFilter, cursor: Cursor): Promise<Page<Person>> {
   return (await api.get<Page<Person>>('/profiles', { params: { ...filter, cursor } })).data;
 }
 
 export async function fetchSuggestionPage(
-  api: ApiClient,
+  api: HttpClient,
   profession: PeopleFilter['profession'],
   cursor: Cursor,
 ): Promise<Page<SuggestedPerson>> {
@@ -15,7 +15,7 @@ export async function fetchSuggestionPage(
 }
 
 export async function fetchFollowPage(
-  api: ApiClient,
+  api: HttpClient,
   userId: string,
   kind: FollowListKind,
   query: string,
@@ -24,10 +24,10 @@ export async function fetchFollowPage(
   return (await api.get<Page<Person>>(`/profiles/${userId}/${kind}`, { params: { query, cursor } })).data;
 }
 
-export async function fetchFollowStatus(api: ApiClient, userId: string): Promise<FollowStatus> {
+export async function fetchFollowStatus(api: HttpClient, userId: string): Promise<FollowStatus> {
   return (await api.get<FollowStatus>(`/follows/${userId}`)).data;
 }
 
-export async function saveFollowStatus(api: ApiClient, { userId, isFollowing }: FollowStatus): Promise<void> {
+export async function saveFollowStatus(api: HttpClient, { userId, isFollowing }: FollowStatus): Promise<void> {
   await api.request({ url: `/follows/${userId}`, method: isFollowing ? 'PUT' : 'DELETE' });
 }

@@ -1,4 +1,4 @@
-import type { ApiClient } from './client';
+import type { HttpClient } from './client';
 
 // With 20 projects the document takes several megabytes, which a weak signal delivers slowly.
 const DOWNLOAD_TIMEOUT_MS = 300_000;
@@ -7,7 +7,7 @@ const DOWNLOAD_TIMEOUT_MS = 300_000;
 type DownloadOptions = { onProgress(fraction: number): void; signal: AbortSignal };
 
 export async function fetchPortfolioHtml(
-  api: ApiClient,
+  api: HttpClient,
   projectIds: string[],
   { onProgress, signal }: DownloadOptions,
 ): Promise<string> {

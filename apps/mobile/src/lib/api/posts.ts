@@ -1,20 +1,20 @@
 import type { Page, Post, PostInput } from '@tiebeam/contracts';
 import type { Cursor } from '../queryData';
-import type { ApiClient } from './client';
+import type { HttpClient } from './client';
 
-export async function fetchFeedPage(api: ApiClient, cursor: Cursor): Promise<Page<Post>> {
+export async function fetchFeedPage(api: HttpClient, cursor: Cursor): Promise<Page<Post>> {
   return (await api.get<Page<Post>>('/feed', { params: { cursor } })).data;
 }
 
-export async function fetchChapterPostPage(api: ApiClient, chapterId: string, cursor: Cursor): Promise<Page<Post>> {
+export async function fetchChapterPostPage(api: HttpClient, chapterId: string, cursor: Cursor): Promise<Page<Post>> {
   return (await api.get<Page<Post>>(`/chapters/${chapterId}/posts`, { params: { cursor } })).data;
 }
 
-export async function fetchPost(api: ApiClient, postId: string): Promise<Post> {
+export async function fetchPost(api: HttpClient, postId: string): Promise<Post> {
   return (await api.get<Post>(`/posts/${postId}`)).data;
 }
 
-export async function deletePost(api: ApiClient, postId: string): Promise<void> {
+export async function deletePost(api: HttpClient, postId: string): Promise<void> {
   await api.delete(`/posts/${postId}`);
 }
 
@@ -27,7 +27,7 @@ function matchesInput(post: Post, input: PostInput): boolean {
   );
 }
 
-export async function createPost(api: ApiClient, input: PostInput): Promise<Post> {
+export async function createPost(api: HttpClient, input: PostInput): Promise<Post> {
   const { status, data: post } = await api.post<Post>('/posts', input);
   if (status === 201 || matchesInput(post, input)) return post;
 
@@ -37,6 +37,6 @@ export async function createPost(api: ApiClient, input: PostInput): Promise<Post
   return (await api.post<Post>('/posts', input)).data;
 }
 
-export async function saveLike(api: ApiClient, postId: string, isLiked: boolean): Promise<void> {
+export async function saveLike(api: HttpClient, postId: string, isLiked: boolean): Promise<void> {
   await api.request({ method: isLiked ? 'PUT' : 'DELETE', url: `/posts/${postId}/like` });
 }

@@ -6,26 +6,26 @@ import type {
   RecommendationInput,
 } from '@tiebeam/contracts';
 import type { Cursor } from '../queryData';
-import type { ApiClient } from './client';
+import type { HttpClient } from './client';
 
 export async function fetchRecommendationPage(
-  api: ApiClient,
+  api: HttpClient,
   subjectId: string,
   cursor: Cursor,
 ): Promise<Page<Recommendation>> {
   return (await api.get<Page<Recommendation>>(`/profiles/${subjectId}/recommendations`, { params: { cursor } })).data;
 }
 
-export async function fetchAuthoredRecommendation(api: ApiClient, subjectId: string): Promise<Recommendation | null> {
+export async function fetchAuthoredRecommendation(api: HttpClient, subjectId: string): Promise<Recommendation | null> {
   return (await api.get<AuthoredRecommendation>(`/profiles/${subjectId}/recommendations/authored`)).data.recommendation;
 }
 
-export async function createRecommendation(api: ApiClient, input: NewRecommendation): Promise<Recommendation> {
+export async function createRecommendation(api: HttpClient, input: NewRecommendation): Promise<Recommendation> {
   return (await api.post<Recommendation>('/recommendations', input)).data;
 }
 
 export async function updateRecommendation(
-  api: ApiClient,
+  api: HttpClient,
   recommendationId: string,
   input: RecommendationInput,
 ): Promise<Recommendation> {
@@ -33,13 +33,13 @@ export async function updateRecommendation(
 }
 
 export async function saveRecommendationHidden(
-  api: ApiClient,
+  api: HttpClient,
   recommendationId: string,
   hidden: boolean,
 ): Promise<void> {
   await api.put(`/recommendations/${recommendationId}/hidden`, { hidden });
 }
 
-export async function deleteRecommendation(api: ApiClient, recommendationId: string): Promise<void> {
+export async function deleteRecommendation(api: HttpClient, recommendationId: string): Promise<void> {
   await api.delete(`/recommendations/${recommendationId}`);
 }

@@ -1,22 +1,22 @@
 import type { Page, ReportInput, UserSummary } from '@tiebeam/contracts';
-import type { ApiClient } from './client';
+import type { HttpClient } from './client';
 
-export async function fetchBlockedUserPage(api: ApiClient, cursor: string | null): Promise<Page<UserSummary>> {
+export async function fetchBlockedUserPage(api: HttpClient, cursor: string | null): Promise<Page<UserSummary>> {
   return (await api.get<Page<UserSummary>>('/blocks', { params: { cursor } })).data;
 }
 
-export async function createBlock(api: ApiClient, userId: string): Promise<void> {
+export async function createBlock(api: HttpClient, userId: string): Promise<void> {
   await api.put(`/blocks/${userId}`);
 }
 
-export async function deleteBlock(api: ApiClient, userId: string): Promise<void> {
+export async function deleteBlock(api: HttpClient, userId: string): Promise<void> {
   await api.delete(`/blocks/${userId}`);
 }
 
-export async function createReport(api: ApiClient, input: ReportInput): Promise<void> {
+export async function createReport(api: HttpClient, input: ReportInput): Promise<void> {
   await api.post('/reports', input);
 }
 
-export async function deleteAccount(api: ApiClient): Promise<void> {
+export async function deleteAccount(api: HttpClient): Promise<void> {
   await api.delete('/me');
 }
