@@ -19,4 +19,5 @@ export const browserPushNotifications: PushNotifications = {
   showForegroundPushes: () => () => undefined,
   watchTaps: () => () => undefined,
   dismissPushes: async () => undefined,
+  dismissMessagePushes: async () => undefined,
 };

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { ANDROID_CHANNEL_ID, pushTokenSchema } from '@tiebeam/contracts';
+import { ANDROID_CHANNEL_ID, pushDataSchema, pushTokenSchema } from '@tiebeam/contracts';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { PushNotifications } from '../types/adapters';
@@ -77,4 +77,13 @@ export const pushNotifications: PushNotifications = {
   },
 
   dismissPushes: () => Notifications.dismissAllNotificationsAsync(),
+
+  async dismissMessagePushes(conversationId) {
+    for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+      const { data } = pushDataSchema.safeParse(request.content.data);
+      if (data?.kind === 'message' && data.targetId === conversationId) {
+        await Notifications.dismissNotificationAsync(request.identifier);
+      }
+    }
+  },
 };

@@ -8,6 +8,7 @@ import { useChatClient } from '../state/ChatContext';
 import { useSession } from '../state/SessionContext';
 import type { OutboxEntry } from '../types/outbox';
 import { useIsBeforeTime } from './useIsBeforeTime';
+import { useIsOnline } from './useIsOnline';
 
 function useStoreState<State>(store: ReadableStore<State>): State {
   return useSyncExternalStore(store.subscribe, store.getState);
@@ -37,11 +38,20 @@ export function useTypingStatus(conversation: Conversation): string | null {
   return formatTypingStatus(conversation.kind, displayNames);
 }
 
+/** "connecting" includes a network that has no route to the server. */
+export function useConnectionStatus(): 'connected' | 'connecting' | 'offline' {
+  const { connection } = useChatClient();
+  const isReady = useSyncExternalStore(connection.subscribe, connection.isReady);
+  const isOnline = useIsOnline();
+
+  if (isReady) return 'connected';
+  return isOnline ? 'connecting' : 'offline';
+}
+
 /** False while the socket is down, because the cached presence is then out of date. */
 export function useIsPeerActive(conversation: Conversation): boolean {
-  const { connection } = useChatClient();
   const peer = findPeer(conversation, useSession().userId);
-  const isConnected = useSyncExternalStore(connection.subscribe, connection.isReady);
+  const isConnected = useConnectionStatus() === 'connected';
   return useIsBeforeTime(peer ? getPresenceEndTime(peer) : 0) && isConnected;
 }
 

@@ -1,14 +1,15 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import type { Conversation, MuteDuration } from '@tiebeam/contracts';
 import {
   createConversation,
   fetchConversation,
-  fetchConversationPage,
   fetchUnreadMessageCount,
   muteConversation,
   unmuteConversation,
 } from '../lib/api/chat';
+import { buildConversationListOptions } from '../lib/chat/chatQueries';
 import {
+  findListedConversation,
   listCachedConversations,
   searchCachedConversations,
   storeConversation,
@@ -21,17 +22,17 @@ import { chatKeys } from '../lib/queryKeys/chat';
 import { useOverlay } from '../state/OverlayContext';
 import { useSession } from '../state/SessionContext';
 import { useDebouncedValue } from './useDebouncedValue';
-import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import type { PagedQuery } from './usePagedQuery';
 
 /** The user's conversations whose name matches `typedQuery`, most recent first. */
 export function useConversations(typedQuery: string): PagedQuery<Conversation> {
   const { api, queryClient, userId } = useSession();
   const query = useDebouncedValue(typedQuery.trim());
-  return usePagedQuery(chatKeys.getListKey(query), (cursor) => fetchConversationPage(api, query, cursor), {
-    ...LIVE_QUERY_OPTIONS,
+  return useInfiniteQuery({
+...buildConversationListOptions(api, query),
     ...(query && UNPERSISTED_QUERY_OPTIONS),
-    // The cached matches show at once, and are all that an offline search has.
-    placeholderData: () => (query ? searchCachedConversations(queryClient, query, userId) : undefined),
+    // The cached matches show at once. Unlike placeholder data, they stay when the request fails.
+    initialData: () => (query ? searchCachedConversations(queryClient, query, userId) : undefined),
   });
 }
 
@@ -47,7 +48,7 @@ export function useConversation(conversationId: string): UseQueryResult<Conversa
     ...LIVE_QUERY_OPTIONS,
     queryKey: chatKeys.getDetailKey(conversationId),
     queryFn: () => fetchConversation(api, conversationId),
-    initialData: () => listCachedConversations(queryClient).find(({ id }) => id === conversationId),
+    initialData: () => findListedConversation(queryClient, conversationId),
   });
 }
 

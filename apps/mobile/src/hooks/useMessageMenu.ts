@@ -1,5 +1,6 @@
 import type { Message } from '@tiebeam/contracts';
 import * as Clipboard from 'expo-clipboard';
+import * as Haptics from 'expo-haptics';
 import { confirmDestructiveAction } from '../lib/dialogs';
 import { useChatClient } from '../state/ChatContext';
 import { useOverlay, type MenuItem } from '../state/OverlayContext';
@@ -65,15 +66,22 @@ export function useMessageMenu(): MessageMenu {
     return buildSafetyItems({ targetKind: 'message', targetId: message.id, author });
   }
 
+  function openMenu(items: MenuItem[]): void {
+    // A deleted user's attachment in a read-only chat has no action.
+    if (items.length === 0) return;
+    void Haptics.selectionAsync();
+    showMenu({ items });
+  }
+
   return {
     openMessageMenu(message, canReply) {
       const replyItems = canReply ? [buildReplyItem(message)] : [];
-      showMenu({ items: [...replyItems, ...buildCopyItems(message.body), ...buildSenderItems(message)] });
+      openMenu([...replyItems, ...buildCopyItems(message.body), ...buildSenderItems(message)]);
     },
 
     openUnsentMessageMenu({ body, clientId }) {
       const deleteItem = buildDeleteItem('Tiebeam will stop trying to send it.', () => outbox.discardMessage(clientId));
-      showMenu({ items: [...buildCopyItems(body), deleteItem] });
+      openMenu([...buildCopyItems(body), deleteItem]);
     },
   };
 }

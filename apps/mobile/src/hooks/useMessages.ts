@@ -1,13 +1,14 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Message } from '@tiebeam/contracts';
 import { useEffect } from 'react';
-import { deleteMessage, fetchMessagePage } from '../lib/api/chat';
-import { dropOlderPages, mergeHistories, type MessageHistory } from '../lib/chat/messageCache';
-import { LIVE_QUERY_OPTIONS, refreshQueries } from '../lib/chat/queryUpdates';
+import { deleteMessage } from '../lib/api/chat';
+import { buildMessageHistoryOptions } from '../lib/chat/chatQueries';
+import { dropOlderPages } from '../lib/chat/messageCache';
+import { refreshQueries } from '../lib/chat/queryUpdates';
 import { chatKeys } from '../lib/queryKeys/chat';
 import { useOverlay } from '../state/OverlayContext';
 import { useSession } from '../state/SessionContext';
-import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import type { PagedQuery } from './usePagedQuery';
 
 export function useMessages(conversationId: string): PagedQuery<Message> {
   const { api, queryClient } = useSession();
@@ -15,15 +16,7 @@ export function useMessages(conversationId: string): PagedQuery<Message> {
   // A catch-up reloads every cached page, which keeps the scroll position in an open chat. A closed one needs fewer.
   useEffect(() => (): void => dropOlderPages(queryClient, conversationId), [queryClient, conversationId]);
 
-  return usePagedQuery(
-    chatKeys.getMessagesKey(conversationId),
-    (cursor) => fetchMessagePage(api, conversationId, cursor),
-    {
-      ...LIVE_QUERY_OPTIONS,
-      structuralSharing: (cachedHistory, nextHistory) =>
-        mergeHistories(cachedHistory as MessageHistory | undefined, nextHistory as MessageHistory),
-    },
-  );
+  return useInfiniteQuery(buildMessageHistoryOptions(api, conversationId));
 }
 
 export function useDeleteMessage(): UseMutationResult<void, Error, Message> {

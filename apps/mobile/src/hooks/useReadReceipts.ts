@@ -3,6 +3,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { advanceReadMarker, clearUnreadCount } from '../lib/chat/conversationCache';
 import { findParticipant } from '../lib/chat/conversations';
+import { useAdapters } from '../state/AdaptersContext';
 import { useChatClient } from '../state/ChatContext';
 import { useSession } from '../state/SessionContext';
 
@@ -15,15 +16,17 @@ function subscribeToAppState(listener: () => void): () => void {
 export function useReadReceipts(conversation: Conversation, messages: Message[], isVisible: boolean): void {
   const { userId, queryClient } = useSession();
   const { readTracker } = useChatClient();
+  const { pushNotifications } = useAdapters();
   const isViewing = useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'active') && isVisible;
   const newestMessage = messages.find((message) => message.senderId !== userId) ?? messages.at(0);
   // After a lost `read` event, the catch-up restores the server's marker here, and the receipt is sent again.
   const lastReadSequence = findParticipant(conversation, userId)?.lastReadSequence ?? 0;
 
-  useEffect(
-    () => (isViewing ? readTracker.startViewing(conversation.id) : undefined),
-    [isViewing, readTracker, conversation.id],
-  );
+  useEffect(() => {
+    if (!isViewing) return;
+    void pushNotifications.dismissMessagePushes(conversation.id);
+    return readTracker.startViewing(conversation.id);
+  }, [isViewing, pushNotifications, readTracker, conversation.id]);
 
   useEffect(() => {
     if (!isViewing || !newestMessage || newestMessage.sequence <= lastReadSequence) return;

@@ -1,5 +1,7 @@
 import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { connectWhileInForeground, createChatClient, type ChatClient } from '../lib/chat/chatClient';
+import { createChatClient, type ChatClient } from '../lib/chat/chatClient';
+import { connectWhileInForeground } from '../lib/chat/connectionLifecycle';
+import { startUnreadPrefetch } from '../lib/chat/unreadPrefetch';
 import { useAdapters } from './AdaptersContext';
 import { ChatHeadProvider } from './ChatHeadContext';
 import { useSession } from './SessionContext';
@@ -15,6 +17,7 @@ export function ChatProvider({ children }: Props): ReactElement {
   const [chatClient] = useState(() => createChatClient(adapters, session));
 
   useEffect(() => connectWhileInForeground(chatClient.connection), [chatClient]);
+  useEffect(() => startUnreadPrefetch(session), [session]);
 
   return (
     <ChatContext value={chatClient}>

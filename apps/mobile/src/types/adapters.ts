@@ -64,6 +64,8 @@ export type PushNotifications = {
   watchTaps(onTap: (data: unknown) => void): Unsubscribe;
   /** Removes the delivered pushes from the notification centre. */
   dismissPushes(): Promise<void>;
+  /** Removes one conversation's pushes. Android keeps those that it showed while the app was in the background. */
+  dismissMessagePushes(conversationId: string): Promise<void>;
 };
 
 export type CrashReporter = { reportError(error: unknown): void };

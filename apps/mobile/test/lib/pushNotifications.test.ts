@@ -17,12 +17,20 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => mockSubscription),
   getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
 }));
 
 const nativeModule = jest.mocked(Notifications);
 
 function buildResponse(identifier: string) {
   return { notification: { request: { identifier, content: { data: { targetId: identifier } } } } } as never;
+}
+
+function buildNotification(kind: string, targetId: string) {
+  return {
+    request: { identifier: `${kind}:${targetId}`, content: { data: { kind, targetId, recipientId: '1' } } },
+  } as never;
 }
 
 function watchTapsAfterLaunch(launchIdentifier: string) {
@@ -109,6 +117,18 @@ it('shows a foreground push as a banner with sound', async () => {
   const behavior = await nativeModule.setNotificationHandler.mock.lastCall?.[0]?.handleNotification({} as never);
 
   expect(behavior).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
+});
+
+it("dismisses only the given conversation's pushes", async () => {
+  nativeModule.getPresentedNotificationsAsync.mockResolvedValueOnce([
+    buildNotification('message', '7'),
+    buildNotification('message', '8'),
+    buildNotification('like', '7'),
+  ]);
+
+  await pushNotifications.dismissMessagePushes('7');
+
+  expect(nativeModule.dismissNotificationAsync.mock.calls).toEqual([['message:7']]);
 });
 
 it.each(['watchToken', 'watchTaps', 'showForegroundPushes'] as const)('unsubscribes from %s', (methodName) => {

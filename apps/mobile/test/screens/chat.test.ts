@@ -14,6 +14,7 @@ import {
 } from '../support/chat';
 import { setAppState, setOnline } from '../support/device';
 import { enterText, openTab, pressAlertButton, pressButton } from '../support/interactions';
+import { fakePushNotifications } from '../support/pushDevice';
 import { createTestUser } from '../support/server';
 
 // Records each render of a bubble, and changes nothing else.
@@ -64,6 +65,39 @@ describe('chat', () => {
 
     const { data } = await peer.api.get('/conversations');
     expect(data.items).toMatchObject([{ lastMessage: { body: 'Are you free on Friday?' } }]);
+  });
+
+  it('marks where the unread messages start', async () => {
+    await openDirectChat();
+
+    expect(screen.getByText('New messages')).toBeOnTheScreen();
+  });
+
+  it('has no unread marker when a read chat is opened again', async () => {
+    await openDirectChat();
+    await pressButton('Back');
+
+    await pressButton(/^Tomas Lindqvist/);
+    await screen.findByLabelText(/^Received,/);
+
+    expect(screen.queryByText('New messages')).not.toBeOnTheScreen();
+  });
+
+  it("dismisses the opened chat's pushes", async () => {
+    const { conversationId } = await openDirectChat();
+
+    expect(fakePushNotifications.dismissMessagePushes).toHaveBeenCalledWith(conversationId);
+  });
+
+  it('unmutes a muted chat', async () => {
+    const { user, conversationId } = await openDirectChat();
+    await selectChatOption('Mute');
+    await pressButton('Until I unmute it');
+    await screen.findByLabelText(/^Tomas Lindqvist, muted/, { includeHiddenElements: true });
+
+    await selectChatOption('Unmute');
+
+    await waitFor(async () => expect((await fetchStoredConversation(user, conversationId)).mutedUntil).toBeNull());
   });
 
   it('shows that the other user is typing', async () => {

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { Image } from 'expo-image';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { useVideoPlayer } from 'expo-video';
@@ -32,6 +33,15 @@ it('sends a photo that was queued offline', async () => {
   setOnline(true);
 
   expect(await waitForStoredMessages(peer, conversationId, 2)).toMatchObject([{}, { media: { kind: 'photo' } }]);
+});
+
+it('stores a sent photo under the cache key that its bubble loads', async () => {
+  await openDirectChat();
+
+  await pickLibraryPhotos('Attach', 1);
+
+  const photo = within(await screen.findByRole('button', { name: 'Open photo' })).getByTestId('image');
+  expect(Image.writeToCacheAsync).toHaveBeenCalledWith(expect.any(String), photo.props.source.cacheKey);
 });
 
 it('aborts a cancelled upload', async () => {

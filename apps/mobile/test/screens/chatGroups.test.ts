@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { launchSignedIn } from '../support/app';
-import { connectRemoteUser, createGroupChat, openGroupChat, selectChatOption } from '../support/chat';
+import {
+  connectRemoteUser,
+  createGroupChat,
+  fetchStoredConversation,
+  openGroupChat,
+  selectChatOption,
+} from '../support/chat';
 import { enterText, pressAlertButton, pressButton, pressControl } from '../support/interactions';
 import { createTestUser } from '../support/server';
 import { receivedEventLog } from '../support/sockets';
@@ -21,8 +27,10 @@ async function fillNewGroup(memberCount: number) {
 }
 
 async function openGroupInfoAsAdmin() {
-  await openGroupChat((await createGroupChat()).admin);
+  const group = await createGroupChat();
+  await openGroupChat(group.admin);
   await selectChatOption('Group info');
+  return group;
 }
 
 it('opens a new group', async () => {
@@ -49,6 +57,43 @@ it('adds a member', async () => {
   await pressButton('Add');
 
   expect(await screen.findByText('5 members')).toBeOnTheScreen();
+});
+
+it('removes a member', async () => {
+  await openGroupInfoAsAdmin();
+  await pressButton('Options for Rosa Delgado');
+
+  await pressButton('Remove from group');
+  await pressAlertButton('Remove');
+
+  expect(await screen.findByText('3 members')).toBeOnTheScreen();
+});
+
+it('promotes a member', async () => {
+  await openGroupInfoAsAdmin();
+  await pressButton('Options for Rosa Delgado');
+
+  await pressButton('Make admin');
+
+  expect(await screen.findByText(/^Admin · @rosa/)).toBeOnTheScreen();
+});
+
+it('saves a changed policy', async () => {
+  const { admin, conversationId } = await openGroupInfoAsAdmin();
+
+  fireEvent.press(within(await screen.findByLabelText('Who can add members')).getByText('Everyone'));
+
+  await waitFor(async () => expect((await fetchStoredConversation(admin, conversationId)).addPolicy).toBe('all'));
+});
+
+it('renames the group', async () => {
+  await openGroupInfoAsAdmin();
+  await pressButton('Edit group');
+  await enterText('Group name', 'Roof crew');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Roof crew')).toBeOnTheScreen();
 });
 
 it('removes a group from the list when the user leaves it', async () => {

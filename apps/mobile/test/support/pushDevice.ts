@@ -42,4 +42,5 @@ export const fakePushNotifications = {
     return subscribeToEvent('push:tap', onTap);
   },
   dismissPushes: jest.fn(async () => undefined),
+  dismissMessagePushes: jest.fn(async () => undefined),
 } satisfies PushNotifications;

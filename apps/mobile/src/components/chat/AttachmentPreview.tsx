@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
+import { BUBBLE_CONTENT_WIDTH } from '../../lib/chat/bubbleLayout';
 import { formatVideoDuration } from '../../lib/chat/chatFormatting';
 import { formatFileSize } from '../../lib/formatting';
 import { useAdapters } from '../../state/AdaptersContext';
@@ -12,7 +13,6 @@ import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 import { GridPattern } from '../GridPattern';
 import { MediaImage } from '../MediaImage';
-import { BUBBLE_CONTENT_WIDTH } from './ChatBubble';
 
 const MIN_ASPECT_RATIO = 3 / 4;
 const MAX_ASPECT_RATIO = 2;

@@ -2,15 +2,13 @@ import type { QuotedMessage } from '@tiebeam/contracts';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
+import { BUBBLE_CONTENT_WIDTH } from '../../lib/chat/bubbleLayout';
 import { formatClockTime } from '../../lib/chat/chatFormatting';
 import { defineStyles, radius, spacing } from '../../theme';
 import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 import { MessageQuote } from './MessageQuote';
 import { MessageText } from './MessageText';
-
-/** The width of an attachment or a shared card, in dp. It fits a bubble on a screen of 320 dp. */
-export const BUBBLE_CONTENT_WIDTH = 236;
 
 const STATUS_ICONS = {
   Pending: 'time-outline',

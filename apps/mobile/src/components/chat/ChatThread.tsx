@@ -2,6 +2,7 @@ import type { Conversation } from '@tiebeam/contracts';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOutboxEntries } from '../../hooks/useChatState';
+import { useFirstUnreadMessageId } from '../../hooks/useFirstUnreadMessageId';
 import { useMessages } from '../../hooks/useMessages';
 import { useReadReceipts } from '../../hooks/useReadReceipts';
 import { listMessages } from '../../lib/chat/messageCache';
@@ -28,9 +29,10 @@ export function ChatThread({ conversation, isVisible, InputComponent }: Props): 
   const messagesQuery = useMessages(conversation.id);
   const entries = useOutboxEntries();
   const messages = useMemo(() => listMessages(messagesQuery.data), [messagesQuery.data]);
+  const firstUnreadId = useFirstUnreadMessageId(conversation, messages);
   const rows = useMemo(
-    () => buildThreadRows(conversation, messages, entries, userId),
-    [conversation, messages, entries, userId],
+    () => buildThreadRows(conversation, messages, entries, userId, firstUnreadId),
+    [conversation, messages, entries, userId, firstUnreadId],
   );
   useReadReceipts(conversation, messages, isVisible);
 

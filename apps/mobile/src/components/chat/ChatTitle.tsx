@@ -1,7 +1,7 @@
 import { formatCount, type Conversation } from '@tiebeam/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsPeerActive, useMutedUntil, useTypingStatus } from '../../hooks/useChatState';
+import { useConnectionStatus, useIsPeerActive, useMutedUntil, useTypingStatus } from '../../hooks/useChatState';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { findPeer, getConversationIdentity } from '../../lib/chat/conversations';
 import { useSession } from '../../state/SessionContext';
@@ -19,7 +19,10 @@ const TEXT_COLORS = {
 function useChatStatus(conversation: Conversation): string | undefined {
   const typingStatus = useTypingStatus(conversation);
   const isPeerActive = useIsPeerActive(conversation);
+  const connectionStatus = useConnectionStatus();
 
+  if (connectionStatus === 'offline') return 'Waiting for signal';
+  if (connectionStatus === 'connecting') return 'Connecting…';
   if (typingStatus) return typingStatus;
   if (conversation.kind === 'direct') return isPeerActive ? 'Active now' : undefined;
   return conversation.participants && formatCount(conversation.participants.length, 'member');

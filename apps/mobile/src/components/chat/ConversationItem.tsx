@@ -1,23 +1,18 @@
-import { formatMessagePreview, joinDetails, type Conversation } from '@tiebeam/contracts';
+import { joinDetails, type Conversation } from '@tiebeam/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsPeerActive, useMessageDraft, useMutedUntil, useOutboxEntries } from '../../hooks/useChatState';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { formatConversationTime, formatLastMessage } from '../../lib/chat/chatFormatting';
+import { formatConversationTime, formatEntryPreview, formatLastMessage } from '../../lib/chat/chatFormatting';
 import { getConversationIdentity } from '../../lib/chat/conversations';
 import { hasFailed } from '../../lib/chat/outboxStatus';
 import { useSession } from '../../state/SessionContext';
 import { spacing, type ColorName } from '../../theme';
-import type { OutboxEntry } from '../../types/outbox';
 import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 import { CountBadge } from '../CountBadge';
 import { PressableArea } from '../PressableArea';
 import { ConversationAvatar } from './ConversationAvatar';
-
-function formatEntryPreview({ kind, body }: OutboxEntry): string {
-  return formatMessagePreview({ kind, body: body ?? null, deletedAt: null });
-}
 
 /** An unsent message takes precedence over the last one, so the list shows what has not arrived. */
 function usePreview(conversation: Conversation): { text: string; color: ColorName } {
@@ -84,5 +79,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   lines: { flex: 1, gap: 2, marginLeft: spacing.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
+  // Android would align a right-to-left name with the time instead of the avatar.
+  text: { flex: 1, textAlign: 'left' },
 });

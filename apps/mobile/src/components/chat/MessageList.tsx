@@ -2,11 +2,13 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Message } from '@tiebeam/contracts';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, View, type NativeScrollEvent } from 'react-native';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { useStyles } from '../../hooks/useStyles';
 import type { ThreadRow } from '../../lib/chat/threadRows';
 import { defineStyles, radius, shadows, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { ActionButton } from '../ActionButton';
+import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { MessageRow } from './MessageRow';
 
@@ -24,6 +26,7 @@ export function MessageList({ rows, query, canReply }: Props): ReactElement {
   const styles = useStyles(buildStyles);
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const [isAtBottom, setIsAtBottom] = useState(true);
+  const isOnline = useIsOnline();
   const lastRow = rows.at(-1);
   const lastQueuedKey = lastRow && 'entry' in lastRow ? lastRow.key : null;
 
@@ -44,15 +47,17 @@ export function MessageList({ rows, query, canReply }: Props): ReactElement {
     await query.fetchNextPage({ cancelRefetch: false });
   }
 
-  const olderPageControl = (
-    <View style={styles.olderPageControl}>
-      {query.isFetchingNextPage ? (
-        <ActivityIndicator aria-label="Loading earlier messages" />
-      ) : (
-        <ActionButton label="Show earlier messages" variant="text" onPress={() => void loadOlderPage()} />
-      )}
-    </View>
-  );
+  function renderOlderPageStatus(): ReactElement {
+    if (!isOnline) {
+      return (
+        <AppText size="caption" color="secondaryText" isCentered>
+          Earlier messages need a signal.
+        </AppText>
+      );
+    }
+    if (query.isFetching) return <ActivityIndicator aria-label="Loading earlier messages" />;
+    return <ActionButton label="Show earlier messages" variant="text" onPress={() => void loadOlderPage()} />;
+  }
 
   return (
     <View onLayout={keepBottomInView} style={styles.container}>
@@ -68,7 +73,9 @@ export function MessageList({ rows, query, canReply }: Props): ReactElement {
         onScroll={({ nativeEvent }) => setIsAtBottom(isNearBottom(nativeEvent))}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        ListHeaderComponent={query.hasNextPage ? olderPageControl : null}
+        ListHeaderComponent={
+          query.hasNextPage ? <View style={styles.olderPageStatus}>{renderOlderPageStatus()}</View> : null
+        }
         contentContainerStyle={styles.content}
       />
       {!isAtBottom && (
@@ -88,11 +95,13 @@ export function MessageList({ rows, query, canReply }: Props): ReactElement {
 const buildStyles = defineStyles(({ colors }) => ({
   container: { flex: 1 },
   content: { paddingBottom: spacing.sm },
-  olderPageControl: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  olderPageStatus: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   latestButton: {
     position: 'absolute',
     bottom: spacing.md,
-    alignSelf: 'center',
+    right: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,

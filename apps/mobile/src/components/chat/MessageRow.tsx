@@ -4,12 +4,18 @@ import type { RowContent } from '../../lib/chat/threadRows';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { ChatMessage } from './ChatMessage';
+import { UnreadDivider } from './UnreadDivider';
 import { UnsentMessage } from './UnsentMessage';
 
 type Props = RowContent & { canReply: boolean };
 
 /** Every prop is a primitive or keeps its identity, so a new message renders no other row. */
-export const MessageRow = memo(function MessageRow({ dayLabel, canReply, ...content }: Props): ReactElement {
+export const MessageRow = memo(function MessageRow({
+  dayLabel,
+  isFirstUnread,
+  canReply,
+  ...content
+}: Props): ReactElement {
   return (
     <View style={styles.row}>
       {dayLabel !== null && (
@@ -17,6 +23,7 @@ export const MessageRow = memo(function MessageRow({ dayLabel, canReply, ...cont
           {dayLabel}
         </AppText>
       )}
+      {isFirstUnread && <UnreadDivider />}
       {'entry' in content ? <UnsentMessage entry={content.entry} /> : <ChatMessage {...content} canReply={canReply} />}
     </View>
   );

@@ -2,12 +2,12 @@ import { formatMessagePreview, type MessageKind, type MessageReference } from '@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { BUBBLE_CONTENT_WIDTH } from '../../lib/chat/bubbleLayout';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { LinkCard } from '../LinkCard';
 import { PressableArea } from '../PressableArea';
 import { ProjectCover } from '../projects/ProjectCover';
-import { BUBBLE_CONTENT_WIDTH } from './ChatBubble';
 
 type Props = {
   kind: MessageKind;

@@ -6,6 +6,7 @@ import { useChatClient } from '../../state/ChatContext';
 import type { OutboxEntry } from '../../types/outbox';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
 import { AttachmentPreview } from './AttachmentPreview';
 import { AttachmentUploadStatus } from './AttachmentUploadStatus';
 import { ChatBubble } from './ChatBubble';
@@ -48,6 +49,7 @@ export function UnsentMessage({ entry }: Props): ReactElement {
             {entry.rejectionMessage ?? 'Not sent'}
           </AppText>
           <ActionButton label="Retry" variant="text" icon="refresh" onPress={() => outbox.retryMessage(clientId)} />
+          <IconButton icon="ellipsis-horizontal" label="Message options" color="secondaryText" onPress={openMenu} />
         </View>
       )}
     </>

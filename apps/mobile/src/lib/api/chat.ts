@@ -11,7 +11,7 @@ import type { Cursor } from '../queryData';
 import type { HttpClient } from './client';
 
 // FlashList asks for an older page again only after leaving the top, so a page must exceed a screen.
-const MESSAGE_PAGE_SIZE = 40;
+export const MESSAGE_PAGE_SIZE = 40;
 
 export async function fetchConversationPage(
   api: HttpClient,

@@ -4,7 +4,7 @@ import { chatKeys } from '../queryKeys/chat';
 import type { ChatConnection, ConnectionEvent } from './connection';
 import { advanceReadMarker, refreshInbox, updateLastMessage, updatePresence } from './conversationCache';
 import { insertMessage, replaceMessage } from './messageCache';
-import { refreshQueries } from './queryUpdates';
+import { refetchFailedQueries, refreshQueries } from './queryUpdates';
 import { createThrottle } from './throttle';
 
 // Keeps a busy group within the API's rate limit.
@@ -37,6 +37,7 @@ export function startCacheSync({ connection, queryClient, userId, closeSignal }:
     switch (event.type) {
       case 'ready':
         void refreshQueries(queryClient, chatKeys.all);
+        void refetchFailedQueries(queryClient);
         break;
       case 'message':
         addMessage(event.message);

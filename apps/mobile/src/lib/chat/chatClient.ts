@@ -1,11 +1,10 @@
-import { onlineManager } from '@tanstack/react-query';
 import { REALTIME_PATH, type Account } from '@tiebeam/contracts';
-import { AppState } from 'react-native';
 import type { AppAdapters } from '../../types/adapters';
 import type { SentEntry } from '../../types/outbox';
 import { portfolioKeys } from '../queryKeys/portfolio';
 import type { Session } from '../session';
 import { generateUuid } from '../uuid';
+import { cacheUploadedPhoto } from './attachments';
 import { startCacheSync } from './cacheSync';
 import { createChatConnection, type ChatConnection } from './connection';
 import { buildSentMessage } from './messageCache';
@@ -43,8 +42,12 @@ export function createChatClient({ serverUrl, openSocket, fileStorage }: AppAdap
     closeSignal,
     storage: createOutboxStorage(userId),
     generateId: generateUuid,
-    uploadAttachment: ({ storedName, kind, name }, options) =>
-      transfers.uploadMedia({ uri: fileStorage.getFileUri(storedName), kind, name: name ?? undefined }, options),
+    async uploadAttachment({ storedName, kind, name }, options) {
+      const uri = fileStorage.getFileUri(storedName);
+      const media = await transfers.uploadMedia({ uri, kind, name: name ?? undefined }, options);
+      if (kind === 'photo') await cacheUploadedPhoto(uri, media.key);
+      return media;
+    },
     deleteFile: fileStorage.deleteFile,
     onSent: cacheSentMessage,
   });
@@ -53,26 +56,7 @@ export function createChatClient({ serverUrl, openSocket, fileStorage }: AppAdap
     connection,
     outbox,
     messageDrafts: createMessageDrafts(session.drafts, outbox),
-    readTracker: createReadTracker(connection, closeSignal),
+    readTracker: createReadTracker(connection, session.drafts, closeSignal),
     typingTracker: createTypingTracker(connection),
-  };
-}
-
-/** Keeps the connection open while the phone is online and the app is in the foreground. Returns a function that closes it. */
-export function connectWhileInForeground(connection: ChatConnection): () => void {
-  function updateConnection(): void {
-    // iOS reports "inactive" for brief interruptions, which leave the socket working.
-    if (onlineManager.isOnline() && AppState.currentState !== 'background') connection.start();
-    else connection.stop();
-  }
-
-  const unsubscribeFromNetwork = onlineManager.subscribe(updateConnection);
-  const appStateSubscription = AppState.addEventListener('change', updateConnection);
-  updateConnection();
-
-  return () => {
-    unsubscribeFromNetwork();
-    appStateSubscription.remove();
-    connection.stop();
   };
 }

@@ -1,7 +1,8 @@
 import { formatMessagePreview, INDEFINITE_MUTE_END, type Conversation } from '@tiebeam/contracts';
 import dayjs from 'dayjs';
+import type { OutboxEntry } from '../../types/outbox';
 
-// Follows the phone's 12-hour or 24-hour convention.
+// Follows the 12-hour or 24-hour convention of the phone's locale.
 const CLOCK_FORMAT = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
 
 function countDaysSince(time: string): number {
@@ -38,6 +39,10 @@ export function formatMuteStatus(mutedUntil: string): string {
 export function formatVideoDuration(durationSeconds: number): string {
   const wholeSeconds = Math.round(durationSeconds);
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+}
+
+export function formatEntryPreview({ kind, body }: OutboxEntry): string {
+  return formatMessagePreview({ kind, body: body ?? null, deletedAt: null });
 }
 
 /** Returns the list's line for the last message, such as "You: Photo". */

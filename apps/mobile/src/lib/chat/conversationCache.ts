@@ -69,7 +69,11 @@ export function updateLastMessage(queryClient: QueryClient, message: Message, is
 }
 
 export function clearUnreadCount(queryClient: QueryClient, conversationId: string): void {
-  const clearedCount = queryClient.getQueryData<Conversation>(chatKeys.getDetailKey(conversationId))?.unreadCount ?? 0;
+  // The list is refetched together with the total, whereas the details of a closed chat are not.
+  const conversation =
+    findListedConversation(queryClient, conversationId) ??
+    queryClient.getQueryData<Conversation>(chatKeys.getDetailKey(conversationId));
+  const clearedCount = conversation?.unreadCount ?? 0;
   updateConversation(queryClient, conversationId, () => ({ unreadCount: 0 }));
   updateQueries<number>(queryClient, chatKeys.unreadCount, (totalCount) => Math.max(totalCount - clearedCount, 0));
 }
@@ -83,6 +87,10 @@ export function storeConversation(queryClient: QueryClient, conversation: Conver
 export function listCachedConversations(queryClient: QueryClient): Conversation[] {
   const list = queryClient.getQueryData<PagedData<Conversation>>(chatKeys.getListKey(''));
   return list?.pages.flatMap((page) => page.items) ?? [];
+}
+
+export function findListedConversation(queryClient: QueryClient, conversationId: string): Conversation | undefined {
+  return listCachedConversations(queryClient).find(({ id }) => id === conversationId);
 }
 
 export function searchCachedConversations(

@@ -1,6 +1,7 @@
 import {
   buildMediaPath,
   DELETED_USER_NAME,
+  UNNAMED_GROUP_TITLE,
   type Conversation,
   type Message,
   type Participant,
@@ -24,7 +25,8 @@ export function getConversationIdentity(
   ownUserId: string,
 ): Pick<UserSummary, 'displayName' | 'avatarUrl'> {
   const { kind, name, photoKey } = conversation;
-  if (kind === 'group') return { displayName: name ?? 'Group chat', avatarUrl: photoKey && buildMediaPath(photoKey) };
+  if (kind === 'group')
+    return { displayName: name ?? UNNAMED_GROUP_TITLE, avatarUrl: photoKey && buildMediaPath(photoKey) };
   return findPeer(conversation, ownUserId) ?? { displayName: DELETED_USER_NAME, avatarUrl: null };
 }
 

@@ -1,6 +1,7 @@
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
-import type { Message, Page, UserSummary } from '@tiebeam/contracts';
+import type { Conversation, Message, Page, UserSummary } from '@tiebeam/contracts';
 import type { SentEntry } from '../../types/outbox';
+import { MESSAGE_PAGE_SIZE } from '../api/chat';
 import { mapPagedItems, type PagedData } from '../queryData';
 import { chatKeys } from '../queryKeys/chat';
 import { refreshQueries, updateQueries } from './queryUpdates';
@@ -51,6 +52,18 @@ export function insertMessage(queryClient: QueryClient, message: Message): void 
   const hasGap = message.sequence > getNewestSequence(history) + 1;
   const hasUnresolvedReference = message.refId !== null && message.reference === null;
   if (hasGap || hasUnresolvedReference) void refreshQueries(queryClient, queryKey);
+}
+
+/** Considers only the unread messages that fit in the newest page. */
+export function hasUncachedUnreadMessages(
+  queryClient: QueryClient,
+  { id, lastMessage, unreadCount }: Conversation,
+): boolean {
+  if (!lastMessage || unreadCount === 0) return false;
+  const expectedCount = Math.min(unreadCount, MESSAGE_PAGE_SIZE);
+  const cachedMessages = listMessages(queryClient.getQueryData<MessageHistory>(chatKeys.getMessagesKey(id)));
+  const cachedCount = cachedMessages.filter(({ sequence }) => sequence > lastMessage.sequence - expectedCount).length;
+  return cachedCount < expectedCount;
 }
 
 export function replaceMessage(queryClient: QueryClient, updatedMessage: Message): void {

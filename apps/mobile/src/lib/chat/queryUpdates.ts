@@ -1,5 +1,5 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
-import { isAccessError } from '../errors';
+import { isAccessError, isTransientError } from '../errors';
 
 /** For a query that socket events write to. A write marks the data as fresh, even after events were missed. */
 export const LIVE_QUERY_OPTIONS = { staleTime: 0 };
@@ -11,6 +11,14 @@ export const LIVE_QUERY_OPTIONS = { staleTime: 0 };
 export async function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
   await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false });
   await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+}
+
+/** For when the server becomes reachable without a change of network, which react-query cannot detect. */
+export function refetchFailedQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries(
+    { type: 'active', predicate: ({ state }) => isTransientError(state.error) },
+    { cancelRefetch: false },
+  );
 }
 
 /** Updates the loaded queries under `queryKey`. A write clears a query's error, so forbidden data is skipped. */

@@ -6,7 +6,10 @@ import { findParticipant, isReadByAll } from './conversations';
 type StoredMessageContent = { message: Message; isRead: boolean; showsSenderName: boolean };
 
 /** `dayLabel` is null unless the row is the first of its day. */
-export type RowContent = (StoredMessageContent | { entry: OutboxEntry }) & { dayLabel: string | null };
+export type RowContent = (StoredMessageContent | { entry: OutboxEntry }) & {
+  dayLabel: string | null;
+  isFirstUnread?: boolean;
+};
 
 /** `key` stays the same when an outbox entry becomes a message. */
 export type ThreadRow = RowContent & { key: string };
@@ -22,6 +25,7 @@ export function buildThreadRows(
   messages: Message[],
   entries: OutboxEntry[],
   ownUserId: string,
+  firstUnreadId?: string,
 ): ThreadRow[] {
   // The cache can still hold messages from an earlier membership of the group.
   const joinedSequence = findParticipant(conversation, ownUserId)?.joinedSequence ?? 0;
@@ -35,6 +39,7 @@ export function buildThreadRows(
     return {
       key: isOwn ? `own:${message.clientId}` : message.id,
       dayLabel,
+      isFirstUnread: message.id === firstUnreadId,
       message,
       isRead: isOwn && isReadByAll(conversation, message),
       showsSenderName: conversation.kind === 'group' && !isOwn && hasNewSender,

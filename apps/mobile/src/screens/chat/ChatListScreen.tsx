@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { PushPermissionPrompt } from '../../components/activity/PushPermissionPrompt';
+import { ConnectingIndicator } from '../../components/chat/ConnectingIndicator';
 import { ConversationItem } from '../../components/chat/ConversationItem';
+import { UndeliverableMessageList } from '../../components/chat/UndeliverableMessageList';
 import { Divider } from '../../components/Divider';
 import { EmptyListView } from '../../components/EmptyListView';
 import { FLOATING_BUTTON_INSET, FloatingButton } from '../../components/FloatingButton';
@@ -22,6 +24,7 @@ export function ChatListScreen(): ReactElement {
   return (
     <TabScreenLayout
       title="Chats"
+      actions={<ConnectingIndicator />}
       headerContent={<SearchInput placeholder="Search chats" value={query} onChangeText={setQuery} />}
     >
       <PagedList
@@ -29,7 +32,12 @@ export function ChatListScreen(): ReactElement {
         keyExtractor={(conversation) => conversation.id}
         renderItem={({ item }) => <ConversationItem conversation={item} />}
         ItemSeparatorComponent={Divider}
-        ListHeaderComponent={<PushPermissionPrompt />}
+        ListHeaderComponent={
+          <>
+            <UndeliverableMessageList />
+            {query === '' && <PushPermissionPrompt />}
+          </>
+        }
         contentContainerStyle={FLOATING_BUTTON_INSET}
         emptyView={
           <EmptyListView
