@@ -1,4 +1,10 @@
-import { useInfiniteQuery, useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { Conversation, MuteDuration } from '@tiebeam/contracts';
 import {
   createConversation,
@@ -29,7 +35,7 @@ export function useConversations(typedQuery: string): PagedQuery<Conversation> {
   const { api, queryClient, userId } = useSession();
   const query = useDebouncedValue(typedQuery.trim());
   return useInfiniteQuery({
-...buildConversationListOptions(api, query),
+    ...buildConversationListOptions(api, query),
     ...(query && UNPERSISTED_QUERY_OPTIONS),
     // The cached matches show at once. Unlike placeholder data, they stay when the request fails.
     initialData: () => (query ? searchCachedConversations(queryClient, query, userId) : undefined),

@@ -3,6 +3,7 @@ import type { ConversationDetail, ConversationInput, GroupUpdate } from '@tiebea
 import {
   addParticipants,
   createConversation,
+  fetchConversation,
   promoteParticipant,
   removeParticipant,
   updateGroup,
@@ -27,6 +28,12 @@ function useGroupMutation<Variables>(
 export function useCreateGroup(): GroupMutation<ConversationInput> {
   const { api } = useSession();
   return useGroupMutation((input) => createConversation(api, input));
+}
+
+/** Returns a function that reads the group from the server, bypassing the cache. */
+export function useFetchGroup(conversationId: string): () => Promise<ConversationDetail> {
+  const { api } = useSession();
+  return () => fetchConversation(api, conversationId);
 }
 
 /** `photos` holds the group's photo, or is empty. */

@@ -1,4 +1,4 @@
-import { StackActions } from '@react-navigation/native';
+import { CommonActions } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { getNotificationRoute, type NotificationTarget } from '../lib/notificationRoutes';
 import { useStackNavigation } from './useStackNavigation';
@@ -10,10 +10,7 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
   return useCallback(
     (target) => {
       const { name, params } = getNotificationRoute(target);
-      const currentRoute = navigation.getState().routes.at(-1);
-      if (currentRoute?.name === name && JSON.stringify(currentRoute.params) === JSON.stringify(params)) return;
-      // `navigate` would reuse the current screen, with its state, for another chat or profile.
-      navigation.dispatch(StackActions.push(name, params));
+      navigation.dispatch(CommonActions.navigate(name, params));
     },
     [navigation],
   );

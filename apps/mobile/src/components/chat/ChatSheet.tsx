@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { Conversation } from '@tiebeam/contracts';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useStyles } from '../../hooks/useStyles';
@@ -16,9 +16,6 @@ type Props = { conversation: Conversation; onClose(): void };
 export function ChatSheet({ conversation, onClose }: Props): ReactElement {
   const styles = useStyles(buildStyles);
   const navigation = useStackNavigation();
-
-  // A photo or a shared card opens a screen, which the sheet would cover.
-  useEffect(() => navigation.addListener('state', onClose), [navigation, onClose]);
 
   function openFullChat(): void {
     onClose();

@@ -1,6 +1,6 @@
 import { messageBodySchema } from '@tiebeam/contracts';
 import { useEffect, useRef, type ComponentType, type ReactElement, type Ref } from 'react';
-import { ActivityIndicator, TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { useAttachmentPicker } from '../../hooks/useAttachmentPicker';
 import { useMessageDraft } from '../../hooks/useChatState';
 import { useColors, useStyles } from '../../hooks/useStyles';
@@ -10,6 +10,7 @@ import { useOverlay } from '../../state/OverlayContext';
 import { defineStyles, fontFamilies, radius, spacing, textSizes, TOUCH_TARGET_SIZE } from '../../theme';
 import { ErrorNotice } from '../ErrorNotice';
 import { IconButton } from '../IconButton';
+import { Spinner } from '../Spinner';
 import { MessageQuote } from './MessageQuote';
 
 export type MessageInputComponent = ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
@@ -60,7 +61,7 @@ export function MessageInput({ conversationId, InputComponent = TextInput }: Pro
       )}
       <View style={styles.inputRow}>
         {picker.isImporting ? (
-          <ActivityIndicator aria-label="Preparing attachment" color={colors.link} style={styles.spinner} />
+          <Spinner aria-label="Preparing attachment" style={styles.spinner} />
         ) : (
           <IconButton
             icon="add-circle-outline"

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Message } from '@tiebeam/contracts';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ActivityIndicator, View, type NativeScrollEvent } from 'react-native';
+import { View, type NativeScrollEvent } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { useStyles } from '../../hooks/useStyles';
@@ -10,6 +10,7 @@ import { defineStyles, radius, shadows, spacing, TOUCH_TARGET_SIZE } from '../..
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { Spinner } from '../Spinner';
 import { MessageRow } from './MessageRow';
 
 // As a fraction of the list's height.
@@ -55,7 +56,7 @@ export function MessageList({ rows, query, canReply }: Props): ReactElement {
         </AppText>
       );
     }
-    if (query.isFetching) return <ActivityIndicator aria-label="Loading earlier messages" />;
+    if (query.isFetching) return <Spinner aria-label="Loading earlier messages" />;
     return <ActionButton label="Show earlier messages" variant="text" onPress={() => void loadOlderPage()} />;
   }
 

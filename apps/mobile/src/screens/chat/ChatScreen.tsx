@@ -5,7 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ChatOptionsButton } from '../../components/chat/ChatOptionsButton';
 import { ChatThread } from '../../components/chat/ChatThread';
 import { ChatTitle } from '../../components/chat/ChatTitle';
-import { QueryStatusView } from '../../components/QueryStatusView';
+import { QueryStatusScreen } from '../../components/QueryStatusScreen';
 import { StackScreenLayout } from '../../components/StackScreenLayout';
 import { useConversation } from '../../hooks/useConversations';
 import { getVisibleData } from '../../lib/queryData';
@@ -18,12 +18,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   const isFocused = useIsFocused();
   const { isSheetOpen } = useChatHead();
 
-  if (!conversation)
-    return (
-      <StackScreenLayout title="Chat">
-        <QueryStatusView query={conversationQuery} />
-      </StackScreenLayout>
-    );
+  if (!conversation) return <QueryStatusScreen title="Chat" query={conversationQuery} />;
   return (
     <StackScreenLayout
       title={<ChatTitle conversation={conversation} variant="header" />}

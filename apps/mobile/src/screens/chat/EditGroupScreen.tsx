@@ -1,23 +1,31 @@
-import { groupUpdateSchema } from '@tiebeam/contracts';
+import { groupUpdateSchema, type Conversation } from '@tiebeam/contracts';
 import type { ReactElement } from 'react';
 import { FormInput } from '../../components/FormInput';
 import { FormScreenLayout } from '../../components/FormScreenLayout';
 import { SinglePhotoField } from '../../components/photos/SinglePhotoField';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import { useSaveGroupDetails } from '../../hooks/useGroupChats';
+import { useFetchGroup, useSaveGroupDetails } from '../../hooks/useGroupChats';
 import { bindInput } from '../../hooks/useSubmitForm';
 import type { ScreenProps } from '../../types/navigation';
 import type { DraftPhoto } from '../../types/photos';
 
+type GroupFormValues = { name: string; photos: DraftPhoto[] };
+
+function buildFormValues({ name, photoKey }: Pick<Conversation, 'name' | 'photoKey'>): GroupFormValues {
+  return { name: name ?? '', photos: photoKey ? [{ key: photoKey }] : [] };
+}
+
 export function EditGroupScreen({ route }: ScreenProps<'EditGroup'>): ReactElement {
-  const { conversationId, name, photoKey } = route.params;
+  const { conversationId } = route.params;
   const closeScreen = useCloseScreen();
   const saveDetails = useSaveGroupDetails(conversationId);
+  const fetchGroup = useFetchGroup(conversationId);
   const draftName = `group:${conversationId}`;
-  const draftForm = useDraftForm<{ name: string; photos: DraftPhoto[] }>({
+  const draftForm = useDraftForm({
     draftName,
-    initialValues: { name: name ?? '', photos: photoKey ? [{ key: photoKey }] : [] },
+    initialValues: buildFormValues(route.params),
+    fetchLatestValues: async () => buildFormValues(await fetchGroup()),
     async onSubmit(values) {
       await saveDetails.mutateAsync({ update: groupUpdateSchema.parse(values), photos: values.photos });
       closeScreen();

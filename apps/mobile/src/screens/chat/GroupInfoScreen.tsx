@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { GroupActionPanel } from '../../components/chat/GroupActionPanel';
 import { GroupMemberPanel } from '../../components/chat/GroupMemberPanel';
 import { GroupPolicyPanel } from '../../components/chat/GroupPolicyPanel';
-import { QueryStatusView } from '../../components/QueryStatusView';
+import { QueryStatusScreen } from '../../components/QueryStatusScreen';
 import { StackScreenLayout } from '../../components/StackScreenLayout';
 import { UserAvatar } from '../../components/UserAvatar';
 import { useConversation } from '../../hooks/useConversations';
@@ -22,12 +22,7 @@ export function GroupInfoScreen({ navigation, route }: ScreenProps<'GroupInfo'>)
   const conversation = getVisibleData(conversationQuery);
   const viewer = conversation && findParticipant(conversation, userId);
 
-  if (!viewer)
-    return (
-      <StackScreenLayout title="Group info">
-        <QueryStatusView query={conversationQuery} />
-      </StackScreenLayout>
-    );
+  if (!viewer) return <QueryStatusScreen title="Group info" query={conversationQuery} />;
 
   const identity = getConversationIdentity(conversation, userId);
   const { id: conversationId, name, photoKey } = conversation;

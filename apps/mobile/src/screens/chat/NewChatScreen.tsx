@@ -1,11 +1,11 @@
 import type { Person } from '@tiebeam/contracts';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { ActionItem } from '../../components/ActionItem';
 import { PeopleResultList } from '../../components/chat/PeopleResultList';
 import { Divider } from '../../components/Divider';
 import { PersonItem } from '../../components/PersonItem';
 import { SearchInput } from '../../components/SearchInput';
+import { Spinner } from '../../components/Spinner';
 import { StackScreenLayout } from '../../components/StackScreenLayout';
 import { useStartDirectChat } from '../../hooks/useConversations';
 import { formatPersonDetails } from '../../lib/formatting';
@@ -25,7 +25,7 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactElem
       <PersonItem
         user={person}
         details={[formatPersonDetails(person)]}
-        accessory={isOpening && <ActivityIndicator aria-label="Opening chat" />}
+        accessory={isOpening && <Spinner aria-label="Opening chat" />}
         onPress={() => openChat(person.userId)}
       />
     );
