@@ -4,24 +4,26 @@ import { registerPushToken } from '../../apps/api/test/support/notifications';
 import { waitUntil } from '../../apps/api/test/support/waiting';
 import { RECOVERY_TIMEOUT_MS, startSingleInstance } from './support/deployment';
 import { startFakePushGateway } from './support/fakeServices';
-import { OUTAGE_KINDS } from './support/tcpProxy';
 
-/** Resolves while an instance is running a push job that waits for the gateway's response. */
-async function startPushJob(test: TestContext) {
+const JOB_COUNT = 4;
+const JOB_INDEXES = Array.from({ length: JOB_COUNT }, (_, index) => index);
+
+/** Resolves while an instance is running JOB_COUNT push jobs that wait for the gateway's response. */
+async function startPushJobs(test: TestContext) {
   const gateway = await startFakePushGateway(test);
   const deployment = await startSingleInstance(test, { environment: gateway.environment });
   await registerPushToken(deployment.user);
-  const follower = await deployment.createUser(deployment.instance);
-  await follower.client.put(`/follows/${deployment.user.id}`).expect(204);
-  await waitUntil(() => gateway.countRequests() === 1);
+  const followers = await Promise.all(JOB_INDEXES.map(() => deployment.createUser(deployment.instance)));
+  for (const follower of followers) await follower.client.put(`/follows/${deployment.user.id}`).expect(204);
+  await waitUntil(() => gateway.countRequests() === JOB_COUNT);
 
-  const waitForSecondAttempt = () => waitUntil(() => gateway.countRequests() >= 2, RECOVERY_TIMEOUT_MS);
+  const waitForSecondAttempt = () => waitUntil(() => gateway.countRequests() >= 2 * JOB_COUNT, RECOVERY_TIMEOUT_MS);
   return { ...deployment, gateway, waitForSecondAttempt };
 }
 
 describe('a running push job', { concurrency: 4 }, () => {
   it('runs again after SIGKILL', async (test) => {
-    const { instance, gateway, startInstance, waitForSecondAttempt } = await startPushJob(test);
+    const { instance, gateway, startInstance, waitForSecondAttempt } = await startPushJobs(test);
 
     await instance.stop('SIGKILL');
     await startInstance({ environment: gateway.environment });
@@ -30,11 +32,11 @@ describe('a running push job', { concurrency: 4 }, () => {
   });
 
   it('completes after SIGTERM', async (test) => {
-    const { instance, gateway, databaseClient } = await startPushJob(test);
+    const { instance, gateway, databaseClient } = await startPushJobs(test);
 
     const exitCode = instance.stop('SIGTERM');
     await instance.waitForOutput('Server is draining');
-    gateway.answerRequests();
+    JOB_INDEXES.forEach(gateway.answerRequest);
     await exitCode;
 
     const { rows } = await databaseClient.query(
@@ -43,17 +45,28 @@ describe('a running push job', { concurrency: 4 }, () => {
     assert.deepEqual(rows, []);
   });
 
-  for (const outageKind of OUTAGE_KINDS) {
-    it(`runs again in the same process after a ${outageKind} database lost its result`, async (test) => {
-      const { instance, gateway, databaseProxy, waitForSecondAttempt } = await startPushJob(test);
+  it('runs again in the same process after a hanging database lost its result', async (test) => {
+    const { instance, gateway, databaseProxy, waitForSecondAttempt } = await startPushJobs(test);
 
-      databaseProxy.startOutage(outageKind);
-      gateway.answerRequests();
-      await instance.waitForOutput('Failed to complete jobs');
-      databaseProxy.cutConnections();
-      databaseProxy.endOutage();
+    databaseProxy.startOutage('hanging');
+    JOB_INDEXES.forEach(gateway.answerRequest);
+    await instance.waitForOutput('Failed to complete jobs');
+    databaseProxy.cutConnections();
+    databaseProxy.endOutage();
 
-      await assert.doesNotReject(waitForSecondAttempt);
-    });
-  }
+    await assert.doesNotReject(waitForSecondAttempt);
+  });
+
+  it('runs again in the same process after a refusing database lost several results in turn', async (test) => {
+    const { instance, gateway, databaseProxy, waitForSecondAttempt } = await startPushJobs(test);
+
+    databaseProxy.startOutage('refusing');
+    for (const index of JOB_INDEXES) {
+      gateway.answerRequest(index);
+      await waitUntil(() => instance.getOutput().match(/Failed to complete jobs/g)?.length === index + 1);
+    }
+    databaseProxy.endOutage();
+
+    await assert.doesNotReject(waitForSecondAttempt);
+  });
 });

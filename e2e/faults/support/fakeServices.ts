@@ -32,7 +32,7 @@ export async function startFakeBucket(test: TestContext) {
   return { proxy, environment };
 }
 
-/** A gorush endpoint that holds each request, and so the job that sent it, until `answerRequests`. */
+/** A gorush endpoint that holds each request, and so the job that sent it, until `answerRequest`. */
 export async function startFakePushGateway(test: TestContext) {
   const responses: ServerResponse[] = [];
   const url = await startHttpServer(test, (_request, response) => responses.push(response));
@@ -40,8 +40,6 @@ export async function startFakePushGateway(test: TestContext) {
   return {
     environment: { PUSH_GATEWAY_URL: url },
     countRequests: () => responses.length,
-    answerRequests() {
-      for (const response of responses) response.end(JSON.stringify({ counts: 1, logs: [] }));
-    },
+    answerRequest: (index: number) => responses[index].end(JSON.stringify({ counts: 1, logs: [] })),
   };
 }

@@ -27,7 +27,7 @@ function buildTaskList(context: ServerContext): TaskList {
 /** Runs each job at least once. A job runs again if its process ended, or the database failed, before it completed. */
 export async function startJobWorker(context: ServerContext): Promise<JobWorker> {
   const { pool, logger } = context;
-  let runner: Runner | null = null;
+  let hasRunnerFailed = false;
   let recovery: Promise<void> | null = null;
 
   function logFailure(error: unknown): void {
@@ -42,8 +42,9 @@ export async function startJobWorker(context: ServerContext): Promise<JobWorker>
     events.on('pool:listen:release', ({ client }) => {
       setConnectionWorkerId(client, '').catch(logFailure);
     });
-    events.on('stop', () => {
-      runner = null;
+    // After several failures the shutdown never finishes, so the runner's "stop" event cannot be relied on.
+    events.on('pool:gracefulShutdown', () => {
+      hasRunnerFailed = true;
     });
 
     return run({
@@ -59,17 +60,24 @@ export async function startJobWorker(context: ServerContext): Promise<JobWorker>
     });
   }
 
+  async function replaceRunner(): Promise<void> {
+    // Ends the old cron schedule. This rejects if the runner has already stopped by itself.
+    runner.stop().catch(logFailure);
+    runner = await startRunner();
+    hasRunnerFailed = false;
+  }
+
   async function recoverJobs(): Promise<void> {
     try {
       await unlockAbandonedJobs(pool);
-      runner ??= await startRunner();
+      if (hasRunnerFailed) await replaceRunner();
     } catch (error) {
       logFailure(error);
     }
     recovery = null;
   }
 
-  runner = await startRunner();
+  let runner = await startRunner();
   const timer = setInterval(() => {
     recovery ??= recoverJobs();
   }, RECOVERY_INTERVAL_MS);
@@ -78,7 +86,7 @@ export async function startJobWorker(context: ServerContext): Promise<JobWorker>
     async stop() {
       clearInterval(timer);
       await recovery;
-      await runner?.stop();
+      await runner.stop().catch(logFailure);
     },
   };
 }
