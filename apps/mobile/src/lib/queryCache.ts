@@ -28,6 +28,21 @@ function createQueryClient(): QueryClient {
   });
 }
 
+/**
+ * An invalidation restarts a fetch in flight only when the query has data. A first fetch would deliver a response
+ * from before the change and mark it fresh.
+ */
+function restartInvalidatedFirstFetches(queryClient: QueryClient): void {
+  queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'invalidate' || event.query.state.data !== undefined) return;
+    void queryClient.resetQueries({
+      predicate: (query) => query === event.query,
+      type: 'active',
+      fetchStatus: 'fetching',
+    });
+  });
+}
+
 function shouldPersistQuery({ state, meta }: Query): boolean {
   return state.data !== undefined && !isAccessError(state.error) && meta?.isPersisted !== false;
 }
@@ -36,6 +51,7 @@ function shouldPersistQuery({ state, meta }: Query): boolean {
 export async function openQueryCache(userId: string): Promise<{ queryClient: QueryClient; close(): void }> {
   let isClosed = false;
   const queryClient = createQueryClient();
+  restartInvalidatedFirstFetches(queryClient);
   const persister = createAsyncStoragePersister({
     key: buildUserStorageKey(userId, 'cache'),
     serialize: serializeCache,

@@ -19,6 +19,8 @@ it('shows the post of a member followed through the Discover link', async () => 
   await launchSignedIn(await createTestUser(), 'Feed');
   await pressButton('Discover people');
   await enterText('Name, profession or location', author.displayName);
+  // The results replace the suggestions, whose rows then unmount.
+  await screen.findByText('Results');
 
   await pressButton(`Follow ${author.displayName}`);
   await openTab('Feed');
