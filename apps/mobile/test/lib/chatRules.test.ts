@@ -3,7 +3,7 @@ import { prepareAttachment } from '../../src/lib/chat/attachments';
 import { computeRestingPosition, CHAT_HEAD_SIZE } from '../../src/lib/chat/chatHeadLayout';
 import { getPresenceEndTime, hasMatchingName, isReadByAll } from '../../src/lib/chat/conversations';
 import { listMessages, mergeHistories } from '../../src/lib/chat/messageCache';
-import { splitTextByLinks } from '../../src/lib/chat/textLinks';
+import { splitTextByLinks } from '../../src/lib/textLinks';
 import { buildThreadRows } from '../../src/lib/chat/threadRows';
 import { fakeFileStorage } from '../support/files';
 

@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import { Linking } from 'react-native';
 import * as postLike from '../../src/hooks/usePostLike';
 import { fakeAdapters } from '../support/adapters';
 import { launchSignedIn, restartApp, waitForPersistedCache } from '../support/app';
 import { setOnline } from '../support/device';
-import { pressAlertButton, pressButton } from '../support/interactions';
+import { pressAlertButton, pressButton, pressControl } from '../support/interactions';
 import { createTestPost, deferNextResponse, fetchFeedPosts } from '../support/posts';
 import { createTestProject, createTestUser, uploadTestMedia, type TestUser } from '../support/server';
 
@@ -35,6 +36,15 @@ describe('Feed', () => {
     await restartApp();
 
     expect(await screen.findByText('Test post')).toBeOnTheScreen();
+  });
+
+  it('opens a web address in a post', async () => {
+    jest.mocked(Linking.openURL).mockResolvedValueOnce(true);
+    await openFeedWithPost(async () => ({ text: 'See https://example.com/plans.' }));
+
+    await pressControl('link', 'https://example.com/plans');
+
+    expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/plans');
   });
 
   it('opens the viewer at the pressed photo', async () => {

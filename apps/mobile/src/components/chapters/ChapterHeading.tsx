@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { LinkedText } from '../LinkedText';
 import { ModalSheet } from '../ModalSheet';
 import { PressableArea } from '../PressableArea';
 
@@ -57,7 +58,7 @@ export function ChapterHeading({ chapter }: Props): ReactElement {
             <AppText size="small" color="secondaryText">
               {memberCountText}
             </AppText>
-            <AppText selectable>{chapter.description}</AppText>
+            <LinkedText text={chapter.description} selectable />
           </View>
         </ModalSheet>
       )}

@@ -5,6 +5,7 @@ import { useChapter } from '../../hooks/useChapters';
 import { formatEventPeriod } from '../../lib/eventFormatting';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { LinkedText } from '../LinkedText';
 import { Panel } from '../Panel';
 import { CalendarButton } from './CalendarButton';
 import { cardStyles } from './cardStyles';
@@ -38,7 +39,7 @@ export function EventDetails({ event }: Props): ReactElement {
               <AppText size="caption" color="secondaryText">
                 {label}
               </AppText>
-              <AppText selectable>{value}</AppText>
+              <LinkedText text={value} selectable />
             </View>
           ))}
       </Panel>

@@ -3,11 +3,10 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useStyles } from '../../hooks/useStyles';
-import { buildPostExcerpt } from '../../lib/postExcerpt';
 import { defineStyles, spacing } from '../../theme';
-import { AppText } from '../AppText';
 import { PressableArea } from '../PressableArea';
 import { PostActions } from './PostActions';
+import { PostExcerpt } from './PostExcerpt';
 import { PostHeader } from './PostHeader';
 import { PostPhotoGrid } from './PostPhotos';
 import { PostProjectLink } from './PostProjectLink';
@@ -18,7 +17,6 @@ type Props = { post: Post; hasChapterLink: boolean };
 export const PostItem = memo(function PostItem({ post, hasChapterLink }: Props): ReactElement {
   const styles = useStyles(buildStyles);
   const navigation = useStackNavigation();
-  const excerpt = buildPostExcerpt(post.text);
 
   function openPost(): void {
     navigation.navigate('Post', { postId: post.id });
@@ -28,16 +26,9 @@ export const PostItem = memo(function PostItem({ post, hasChapterLink }: Props):
     <Pressable accessible={false} tabIndex={-1} onPress={openPost} style={styles.item}>
       <View style={styles.content}>
         <PostHeader post={post} hasChapterLink={hasChapterLink} />
-        {excerpt ? (
+        {post.text ? (
           <PressableArea accessibilityHint="Opens the post" onPress={openPost}>
-            <AppText>
-              {excerpt}
-              {excerpt !== post.text && (
-                <AppText weight="medium" color="link">
-                  … Read more
-                </AppText>
-              )}
-            </AppText>
+            <PostExcerpt text={post.text} />
           </PressableArea>
         ) : null}
         <PostPhotoGrid photos={post.photos} />

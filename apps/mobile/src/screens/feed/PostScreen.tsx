@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { LinkedText } from '../../components/LinkedText';
 import { PostActions } from '../../components/posts/PostActions';
 import { PostHeader } from '../../components/posts/PostHeader';
 import { PostPhotoColumn } from '../../components/posts/PostPhotos';
@@ -23,7 +23,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
       {post ? (
         <ScrollView contentContainerStyle={styles.content}>
           <PostHeader post={post} onDeleted={closeScreen} />
-          {post.text ? <AppText selectable>{post.text}</AppText> : null}
+          {post.text ? <LinkedText text={post.text} selectable /> : null}
           <PostPhotoColumn photos={post.photos} />
           {post.project && <PostProjectLink project={post.project} />}
           <PostActions post={post} />

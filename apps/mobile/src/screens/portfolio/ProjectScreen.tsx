@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { LinkedText } from '../../components/LinkedText';
 import { PersonItem } from '../../components/PersonItem';
 import { ProjectActions } from '../../components/projects/ProjectActions';
 import { ProjectFacts } from '../../components/projects/ProjectFacts';
@@ -32,7 +33,7 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
         />
         <View style={styles.sections}>
           <ProjectFacts project={project} />
-          {project.description ? <AppText selectable>{project.description}</AppText> : null}
+          {project.description ? <LinkedText text={project.description} selectable /> : null}
           <ProjectTeam project={project} />
         </View>
       </ScrollView>
