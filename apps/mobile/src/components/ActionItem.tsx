@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing, TOUCH_TARGET_SIZE } from '../theme';
 import type { IconName } from '../types/icons';
 import { AppIcon } from './AppIcon';
-import { AppText } from './AppText';
+import { ItemText } from './ItemText';
 import { PressableArea } from './PressableArea';
 import { Spinner } from './Spinner';
 
@@ -28,16 +28,7 @@ export function ActionItem({ icon, label, detail, isDestructive, isBusy, hasChev
       style={styles.row}
     >
       <AppIcon name={icon} color={isDestructive ? 'error' : 'link'} />
-      <View style={styles.text}>
-        <AppText weight="medium" color={isDestructive ? 'error' : 'text'}>
-          {label}
-        </AppText>
-        {detail ? (
-          <AppText size="caption" color="secondaryText">
-            {detail}
-          </AppText>
-        ) : null}
-      </View>
+      <ItemText label={label} detail={detail} color={isDestructive ? 'error' : 'text'} />
       {isBusy && <Spinner />}
       {hasChevron && <AppIcon name="chevron-forward" size={18} color="secondaryText" />}
     </PressableArea>
@@ -53,5 +44,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  text: { flex: 1 },
 });

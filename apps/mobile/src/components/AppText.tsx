@@ -25,6 +25,8 @@ export function AppText({
       style={[
         textSizes[size],
         { fontFamily: fontFamilies[weight], color: colors[color] },
+        // A right-to-left name stays beside its avatar. A paragraph, which has no line limit, follows its own direction.
+        textProps.numberOfLines !== undefined && { textAlign: 'left' },
         isCentered && { textAlign: 'center' },
         style,
       ]}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useOverlay, useOverlayContent, type MenuItem } from '../state/OverlayContext';
 import { ActionItem } from './ActionItem';
 import { ModalSheet } from './ModalSheet';
@@ -7,8 +7,12 @@ import { SheetTitle } from './SheetTitle';
 export function MenuHost(): ReactElement | null {
   const { menu } = useOverlayContent();
   const { hideMenu } = useOverlay();
+  const closedMenuRef = useRef<typeof menu>(null);
 
   function selectItem(item: MenuItem): void {
+    // The items stay pressable during the closing animation, so a double tap would select twice.
+    if (closedMenuRef.current === menu) return;
+    closedMenuRef.current = menu;
     hideMenu();
     item.onPress();
   }

@@ -1,31 +1,33 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useStyles } from '../hooks/useStyles';
 import { OFFLINE_MESSAGE } from '../lib/errors';
-import { palette, spacing } from '../theme';
+import { defineStyles, spacing } from '../theme';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 
 export function OfflineBanner(): ReactElement | null {
+  const styles = useStyles(buildStyles);
   if (useIsOnline()) return null;
   return (
     <View aria-live="polite" style={styles.banner}>
-      <AppIcon name="cloud-offline-outline" size={16} color="onAccent" />
-      <AppText size="caption" weight="medium" color="onAccent" style={styles.message}>
-        {OFFLINE_MESSAGE}. Showing what is saved on this phone.
+      <AppIcon name="cloud-offline-outline" size={16} />
+      <AppText size="caption" weight="medium" style={styles.message}>
+        {OFFLINE_MESSAGE} · Showing saved content
       </AppText>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const buildStyles = defineStyles(({ colors }) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     padding: spacing.sm,
-    backgroundColor: palette.amber,
+    backgroundColor: colors.warningSurface,
   },
   message: { flexShrink: 1 },
-});
+}));

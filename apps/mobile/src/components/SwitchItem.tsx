@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { useColors } from '../hooks/useStyles';
 import { palette, spacing, TOUCH_TARGET_SIZE } from '../theme';
-import { AppText } from './AppText';
+import { ItemText } from './ItemText';
 import { PressableArea } from './PressableArea';
 
 type Props = { label: string; detail?: string; value: boolean; isDisabled?: boolean; onChange(value: boolean): void };
@@ -20,14 +20,7 @@ export function SwitchItem({ label, detail, value, isDisabled, onChange }: Props
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <View style={styles.text}>
-        <AppText weight="medium">{label}</AppText>
-        {detail ? (
-          <AppText size="caption" color="secondaryText">
-            {detail}
-          </AppText>
-        ) : null}
-      </View>
+      <ItemText label={label} detail={detail} />
       <View aria-hidden style={styles.indicator}>
         <Switch
           value={value}
@@ -43,10 +36,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.md,
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1, marginRight: spacing.md },
   indicator: { pointerEvents: 'none' },
 });

@@ -1,4 +1,4 @@
-import { handleSchema, normalizePastedText } from '@tiebeam/contracts';
+import { chapterInvitationInputSchema, normalizePastedText } from '@tiebeam/contracts';
 import { inviteMember } from './api/chapters';
 import type { HttpClient } from './api/client';
 import { getErrorMessage, isTransientError } from './errors';
@@ -8,7 +8,7 @@ export type InvitationFailure = { typedHandle: string; message: string };
 /** Keeps a name such as "Ana Silva" whole, because the handles "ana" and "silva" may belong to unrelated users. */
 function splitEntry(entry: string): string[] {
   const tokens = entry.match(/\S+/g) ?? [];
-  return tokens.every((token) => /[@_]/.test(token)) ? tokens : [tokens.join(' ')];
+  return tokens.every((token) => /[@_/]/.test(token)) ? tokens : [tokens.join(' ')];
 }
 
 /** Splits a typed or pasted list of handles, and drops repeats. */
@@ -25,7 +25,7 @@ export async function inviteHandles(
 ): Promise<InvitationFailure[]> {
   const failures: InvitationFailure[] = [];
   for (const typedHandle of typedHandles) {
-    if (!handleSchema.safeParse(typedHandle).success) {
+    if (!chapterInvitationInputSchema.safeParse({ handle: typedHandle }).success) {
       failures.push({ typedHandle, message: 'That is not a username.' });
       continue;
     }

@@ -12,6 +12,7 @@ export const darkColors: ThemeColors = {
   text: '#F4F6FA',
   secondaryText: '#9AA9BE',
   link: '#8FB8E8',
+  warningSurface: '#3D2F17',
   error: '#FF8A80',
   success: '#5FD39A',
 };

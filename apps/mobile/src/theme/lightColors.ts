@@ -15,6 +15,7 @@ export const lightColors = {
   link: '#1D5AA3',
   accent: palette.amber,
   onAccent: palette.ink,
+  warningSurface: '#FDF0DC',
   error: '#C22B2B',
   success: '#17794A',
 };

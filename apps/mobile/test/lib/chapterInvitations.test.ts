@@ -9,6 +9,10 @@ describe('splitHandleList', () => {
     expect(splitHandleList('@ana ben_silva')).toEqual(['@ana', 'ben_silva']);
   });
 
+  it('splits profile links at spaces', () => {
+    expect(splitHandleList('https://example.com/u/ana https://example.com/u/ben')).toHaveLength(2);
+  });
+
   it('keeps a full name as one entry', () => {
     expect(splitHandleList('Ana Silva')).toEqual(['Ana Silva']);
   });

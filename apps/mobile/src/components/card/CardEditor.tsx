@@ -27,7 +27,8 @@ type Props = { card: Card };
 
 export function CardEditor({ card }: Props): ReactElement {
   const styles = useStyles(buildStyles);
-  const isPreviewPinned = useWindowDimensions().height >= MIN_HEIGHT_FOR_PINNED_PREVIEW;
+  const { height, fontScale } = useWindowDimensions();
+  const isPreviewPinned = height >= MIN_HEIGHT_FOR_PINNED_PREVIEW * Math.max(fontScale, 1);
   const profile = useOwnProfile();
   const draftForm = useCardForm(card, useCloseScreen());
   const { form, values } = draftForm;

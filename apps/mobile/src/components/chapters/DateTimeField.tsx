@@ -48,7 +48,7 @@ export function DateTimeField({ label, value, error, onChange }: Props): ReactEl
             style={[styles.button, mode === inlineMode && styles.active, Boolean(error) && styles.invalid]}
           >
             <AppIcon name={icon} size={20} color="link" />
-            <AppText>{formatValue(value)}</AppText>
+            <AppText style={styles.value}>{formatValue(value)}</AppText>
           </PressableArea>
         ))}
       </View>
@@ -69,13 +69,12 @@ export function DateTimeField({ label, value, error, onChange }: Props): ReactEl
 
 const buildStyles = defineStyles(({ colors }) => ({
   container: { gap: spacing.xs },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  buttons: { flexDirection: 'row', gap: spacing.md },
   button: {
-    flexGrow: 1,
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minWidth: '45%',
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: spacing.md,
     borderWidth: 1,
@@ -83,6 +82,7 @@ const buildStyles = defineStyles(({ colors }) => ({
     borderRadius: radius.md,
     backgroundColor: colors.surface,
   },
+  value: { flexShrink: 1 },
   active: { borderColor: colors.link },
   invalid: { borderColor: colors.error },
   picker: { alignSelf: 'center' },

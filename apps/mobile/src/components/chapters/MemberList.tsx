@@ -24,11 +24,16 @@ export function MemberList({ chapter, onRefresh }: Props): ReactElement {
   const isAdmin = chapter.role === 'admin';
   const isOnlyMember = membersQuery.data?.pages[0]?.items.length === 1;
 
+  function openInvitations(): void {
+    navigation.navigate('InviteToChapter', { chapterId: chapter.id });
+  }
+
   const invitationPrompt = (
     <EmptyListView
       icon="people-outline"
       title="Bring in your team"
       message="Find people by name, or paste a whole list of usernames."
+      action={{ label: 'Invite members', onPress: openInvitations }}
     />
   );
 
@@ -51,13 +56,7 @@ export function MemberList({ chapter, onRefresh }: Props): ReactElement {
         onRefresh={onRefresh}
         contentContainerStyle={FLOATING_BUTTON_INSET}
       />
-      {isAdmin && (
-        <FloatingButton
-          icon="person-add-outline"
-          label="Invite people"
-          onPress={() => navigation.navigate('InviteToChapter', { chapterId: chapter.id })}
-        />
-      )}
+      {isAdmin && <FloatingButton icon="person-add-outline" label="Invite people" onPress={openInvitations} />}
     </>
   );
 }

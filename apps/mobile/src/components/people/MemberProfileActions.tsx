@@ -12,6 +12,9 @@ import { ActionTiles, type TileAction } from '../profile/ActionTiles';
 import { RecommendSheet } from '../recommendations/RecommendSheet';
 import { ConnectButtons } from './ConnectButtons';
 
+// A fifth tile would be narrower than "Recommend". The Card sheet lists every contact link.
+const MAX_CONTACT_TILE_COUNT = 2;
+
 type Props = { profile: Profile };
 
 /** The actions on another member's profile, and the sheets that they open. */
@@ -30,7 +33,9 @@ export function MemberProfileActions({ profile }: Props): ReactElement {
   }
 
   const actions: TileAction[] = [
-    ...contactLinks.map((link): TileAction => ({ ...link, onPress: () => openLink(link) })),
+    ...contactLinks
+      .slice(0, MAX_CONTACT_TILE_COUNT)
+      .map((link): TileAction => ({ ...link, onPress: () => openLink(link) })),
     { label: 'Card', icon: 'id-card-outline', onPress: () => setOpenSheet('card') },
     { label: 'Recommend', icon: 'thumbs-up-outline', onPress: () => setOpenSheet('recommend') },
   ];

@@ -23,7 +23,7 @@ export function ActionTiles({ actions }: Props): ReactElement {
           <View style={styles.tile}>
             <AppIcon name={icon} color="link" />
           </View>
-          <AppText size="caption" weight="medium" isCentered maxFontSizeMultiplier={1.2}>
+          <AppText size="caption" weight="medium" isCentered maxFontSizeMultiplier={1.15}>
             {label}
           </AppText>
         </PressableArea>
@@ -33,8 +33,8 @@ export function ActionTiles({ actions }: Props): ReactElement {
 }
 
 const buildStyles = defineStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: spacing.xs, marginHorizontal: -spacing.sm },
-  action: { flexGrow: 1, flexShrink: 1, minWidth: TILE_SIZE, alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', marginHorizontal: -spacing.sm },
+  action: { flex: 1, alignItems: 'center', gap: spacing.xs },
   tile: {
     width: TILE_SIZE,
     height: TILE_SIZE,

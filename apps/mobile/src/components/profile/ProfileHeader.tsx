@@ -19,7 +19,7 @@ export function ProfileHeader({ profile }: Props): ReactElement {
       <View style={styles.identity}>
         <UserAvatar user={profile} size={72} />
         <View style={styles.text}>
-          <AppText role="heading" size="title" weight="bold" color="onHeader" numberOfLines={2}>
+          <AppText role="heading" size="title" weight="bold" color="onHeader" numberOfLines={4}>
             {profile.displayName}
           </AppText>
           {hasDetails && profile.headline ? (

@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import {
   countCharacters,
+  joinDetails,
   LIMITS,
   recommendationInputSchema,
   RELATIONSHIP_LABELS,
@@ -97,14 +98,15 @@ export function RecommendSheet({ subject, recommendation, onClose }: Props): Rea
               InputComponent={BottomSheetTextInput}
               multiline
               placeholder="What did you build together, and what stood out?"
-              hint={formatLengthHint(values.text)}
+              hint={joinDetails([formatLengthHint(values.text), hasDraft ? 'Draft saved' : null])}
               style={styles.input}
             />
           )}
         </form.Field>
         <ErrorNotice message={errorMessage} />
         <ActionButton label={recommendation ? 'Save changes' : 'Submit'} isBusy={isSubmitting} onPress={submit} />
-        {hasDraft && <DraftNotice onDiscard={discardDraft} />}
+        {/* Only after a failure: otherwise the first keystroke would resize the sheet. */}
+        {hasDraft && errorMessage !== null && <DraftNotice onDiscard={discardDraft} />}
       </View>
     </ModalSheet>
   );

@@ -30,6 +30,12 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): Re
   const chapterQuery = useChapter(chapterId);
   const chapter = getVisibleData(chapterQuery);
 
+  function selectTab(nextTab: ChapterTab): void {
+    navigation.setParams({ tab: nextTab });
+    // Keeps the member count and the user's role as recent as the tab's list.
+    void chapterQuery.refetch({ cancelRefetch: false });
+  }
+
   if (!chapter) return <QueryStatusScreen title="Chapter" query={chapterQuery} />;
 
   if (chapter.state === 'invited') {
@@ -53,12 +59,7 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): Re
       actions={<ChapterMenuButton chapter={chapter} />}
       headerContent={<ChapterHeading chapter={chapter} />}
     >
-      <TabStrip
-        label="Chapter sections"
-        options={TAB_OPTIONS}
-        value={tab}
-        onChange={(nextTab) => navigation.setParams({ tab: nextTab })}
-      />
+      <TabStrip label="Chapter sections" options={TAB_OPTIONS} value={tab} onChange={selectTab} />
       {tab === 'posts' && <ChapterPostList chapterId={chapterId} />}
       {tab === 'members' && <MemberList chapter={chapter} onRefresh={chapterQuery.refetch} />}
       {tab === 'files' && <FileList chapter={chapter} />}
