@@ -82,7 +82,8 @@ export type SceneName = keyof typeof SCENES;
 /** Returns a JPEG of the scene, or with `isCloseUp` of its middle part. */
 export function renderIllustration(sceneName: SceneName, isCloseUp = false): Promise<Buffer> {
   const viewBox = isCloseUp ? '45 35 110 77' : '0 0 200 140';
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1600" height="1120" viewBox="${viewBox}">${SCENES[sceneName].join('')}</svg>`;
+  // A wider photo would need a third variant, whose encoding is the slowest part of seeding.
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1280" height="896" viewBox="${viewBox}">${SCENES[sceneName].join('')}</svg>`;
   return sharp(Buffer.from(svg)).jpeg({ quality: 92 }).toBuffer();
 }
 

@@ -3,6 +3,9 @@ import type { SceneName } from './illustrations';
 
 export type DemoPerson = {
   email: string;
+  accountAgeDays: number;
+  /** The time since the person last used the app. */
+  idleMinutes: number;
   profile: ProfileInput & { handle: string };
   card: Pick<CardInput, 'template' | 'accentHex' | 'phone'>;
   projects: (Omit<ProjectInput, 'photoKeys'> & { scene: SceneName })[];
@@ -15,10 +18,12 @@ function buildExpiryDate(yearOffset: number): string {
   return `${new Date().getFullYear() + yearOffset}-06-30`;
 }
 
-/** Fictional people and projects. */
+/** Fictional people and projects, in the order of joining. */
 export const DEMO_PEOPLE = {
   maya: {
     email: 'maya@example.com',
+    accountAgeDays: 210,
+    idleMinutes: 10,
     profile: {
       handle: 'maya_okafor',
       displayName: 'Maya Okafor',
@@ -63,6 +68,8 @@ export const DEMO_PEOPLE = {
   },
   tomas: {
     email: 'tomas@example.com',
+    accountAgeDays: 190,
+    idleMinutes: 0,
     profile: {
       handle: 'tomas_lindqvist',
       displayName: 'Tomas Lindqvist',
@@ -102,6 +109,8 @@ export const DEMO_PEOPLE = {
   },
   rosa: {
     email: 'rosa@example.com',
+    accountAgeDays: 160,
+    idleMinutes: 100,
     profile: {
       handle: 'rosa_delgado',
       displayName: 'Rosa Delgado',
@@ -123,6 +132,8 @@ export const DEMO_PEOPLE = {
   },
   priya: {
     email: 'priya@example.com',
+    accountAgeDays: 120,
+    idleMinutes: 45,
     profile: {
       handle: 'priya_raman',
       displayName: 'Priya Raman',
@@ -137,6 +148,8 @@ export const DEMO_PEOPLE = {
   },
   mei: {
     email: 'mei@example.com',
+    accountAgeDays: 24,
+    idleMinutes: 20,
     profile: {
       handle: 'mei_takahashi',
       displayName: 'Mei Takahashi',
@@ -149,6 +162,8 @@ export const DEMO_PEOPLE = {
   },
   sam: {
     email: 'sam@example.com',
+    accountAgeDays: 12,
+    idleMinutes: 30,
     profile: {
       handle: 'sam_boateng',
       displayName: 'Sam Boateng',
@@ -161,5 +176,9 @@ export const DEMO_PEOPLE = {
   },
 } satisfies Record<string, DemoPerson>;
 
+export type DemoName = keyof typeof DEMO_PEOPLE;
+
+export const DEMO_NAMES = Object.keys(DEMO_PEOPLE) as DemoName[];
+
 /** The ids that seeding gave each demo person. `projectIds` follows the order of their `projects`. */
-export type DemoUsers = Record<keyof typeof DEMO_PEOPLE, { userId: string; projectIds: [string, ...string[]] }>;
+export type DemoUsers = Record<DemoName, { userId: string; projectIds: [string, ...string[]] }>;

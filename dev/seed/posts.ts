@@ -1,23 +1,22 @@
-import { HOUR_MS, subtractMilliseconds } from '../../apps/api/src/lib/time';
+import { HOUR_MS, MINUTE_MS } from '../../apps/api/src/lib/time';
 import { createPost, likePost } from '../../apps/api/src/services/posts';
 import type { ServerContext } from '../../apps/api/src/types/context';
-import { renderIllustration, type SceneName } from './illustrations';
-import { seedMedia } from './media';
-import type { DemoUsers } from './people';
+import { seedPhotos, type DemoPhoto } from './media';
+import type { DemoName, DemoUsers } from './people';
+import type { SeedStep } from './timeline';
 
 type DemoPost = {
-  author: keyof DemoUsers;
+  author: DemoName;
   ageHours: number;
   text: string;
-  photos?: { scene: SceneName; isCloseUp?: boolean }[];
+  photos?: DemoPhoto[];
   linksFirstProject?: boolean;
-  chapterName?: string;
-  likedBy: (keyof DemoUsers)[];
+  isChapterPost?: boolean;
+  likedBy: DemoName[];
 };
 
-const TIMBER_CHAPTER_NAME = 'Northwest Timber Group';
+const LIKE_INTERVAL_MS = 20 * MINUTE_MS;
 
-/** Oldest first, because the feed is ordered by id. */
 const DEMO_POSTS: DemoPost[] = [
   {
     author: 'maya',
@@ -48,7 +47,7 @@ const DEMO_POSTS: DemoPost[] = [
     author: 'priya',
     ageHours: 50,
     text: 'The concealed beam hanger passed its two-hour furnace test. I will bring the report and a charred offcut to our next meeting.',
-    chapterName: TIMBER_CHAPTER_NAME,
+    isChapterPost: true,
     likedBy: ['maya', 'tomas'],
   },
   {
@@ -64,7 +63,7 @@ const DEMO_POSTS: DemoPost[] = [
     ageHours: 5,
     text: 'Cladding is on. Bring boots for the walk-through.',
     photos: [{ scene: 'house' }],
-    chapterName: TIMBER_CHAPTER_NAME,
+    isChapterPost: true,
     likedBy: ['maya', 'priya'],
   },
   {
@@ -77,31 +76,26 @@ const DEMO_POSTS: DemoPost[] = [
   },
 ];
 
-async function getChapterId({ pool }: ServerContext, name: string): Promise<string> {
-  const { rows } = await pool.query<{ id: string }>('SELECT id FROM chapters WHERE name = $1', [name]);
-  if (!rows[0]) throw new Error(`No seeded Chapter has the name "${name}"`);
-  return rows[0].id;
-}
+export function buildPostSteps(users: DemoUsers, chapterId: string): SeedStep[] {
+  return DEMO_POSTS.flatMap(({ author, ageHours, text, photos = [], linksFirstProject, isChapterPost, likedBy }) => {
+    const { userId, projectIds } = users[author];
+    const ageMs = ageHours * HOUR_MS;
+    let postId: string;
 
-async function seedPost(context: ServerContext, users: DemoUsers, demoPost: DemoPost): Promise<void> {
-  const { text, photos = [], linksFirstProject, chapterName, likedBy } = demoPost;
-  const { userId, projectIds } = users[demoPost.author];
+    async function publishPost(context: ServerContext): Promise<void> {
+      const { post } = await createPost(context, userId, {
+        text,
+        photoKeys: await seedPhotos(context, userId, photos),
+        projectId: linksFirstProject ? projectIds[0] : null,
+        chapterId: isChapterPost ? chapterId : null,
+      });
+      postId = post.id;
+    }
 
-  const photoKeys = await Promise.all(
-    photos.map(async ({ scene, isCloseUp }) => seedMedia(context, userId, await renderIllustration(scene, isCloseUp))),
-  );
-  const { post } = await createPost(context, userId, {
-    text,
-    photoKeys,
-    projectId: linksFirstProject ? projectIds[0] : null,
-    chapterId: chapterName ? await getChapterId(context, chapterName) : null,
+    const likeSteps = likedBy.map((name, index): SeedStep => ({
+      ageMs: ageMs - (index + 1) * LIKE_INTERVAL_MS,
+      run: (context) => likePost(context, users[name].userId, postId),
+    }));
+    return [{ ageMs, run: publishPost }, ...likeSteps];
   });
-  for (const name of likedBy) await likePost(context, users[name].userId, post.id);
-}
-
-export async function seedPosts(context: ServerContext, users: DemoUsers): Promise<void> {
-  for (const demoPost of DEMO_POSTS) {
-    const createdAt = subtractMilliseconds(context.clock.getDate(), demoPost.ageHours * HOUR_MS);
-    await seedPost({ ...context, clock: { getDate: () => createdAt } }, users, demoPost);
-  }
 }
