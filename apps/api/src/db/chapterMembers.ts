@@ -119,13 +119,17 @@ export async function updateMemberRole(
   ]);
 }
 
-/** Returns false when the Chapter has no active member. */
+/** Prefers a member who is not suspended. Returns false when the Chapter has no active member. */
 export async function promoteLongestStandingMember(client: Queryable, chapterId: string): Promise<boolean> {
   const { rowCount } = await client.query(
     `UPDATE chapter_members
      SET role = 'admin'
      WHERE chapter_id = $1 AND user_id = (
-       SELECT user_id FROM chapter_members WHERE chapter_id = $1 AND state = 'active' ORDER BY joined_at, user_id LIMIT 1
+       SELECT user_id
+       FROM chapter_members JOIN profiles USING (user_id)
+       WHERE chapter_id = $1 AND state = 'active'
+       ORDER BY is_suspended, joined_at, user_id
+       LIMIT 1
      )`,
     [chapterId],
   );

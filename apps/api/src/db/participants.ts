@@ -107,7 +107,7 @@ export async function deleteParticipant(client: Queryable, conversationIds: stri
   ]);
 }
 
-/** Promotes the longest-standing member of each group in `conversationIds` that has no admin. */
+/** Promotes the longest-standing member of each group in `conversationIds` that has no admin, suspended ones last. */
 export async function promoteLongestStandingParticipants(client: Queryable, conversationIds: string[]): Promise<void> {
   await client.query(
     `UPDATE participants
@@ -116,9 +116,10 @@ export async function promoteLongestStandingParticipants(client: Queryable, conv
        SELECT DISTINCT ON (conversation_id) conversation_id, user_id
        FROM participants
        JOIN conversations ON conversations.id = conversation_id
+       JOIN profiles USING (user_id)
        WHERE conversation_id = ANY ($1) AND kind = 'group'
          AND NOT EXISTS (SELECT FROM participants WHERE conversation_id = conversations.id AND role = 'admin')
-       ORDER BY conversation_id, joined_at, user_id
+       ORDER BY conversation_id, is_suspended, joined_at, user_id
      )`,
     [conversationIds],
   );

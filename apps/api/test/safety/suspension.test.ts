@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { UNAUTHORIZED_CLOSE_CODE } from '@tiebeam/contracts';
+import { createTestChapter, createTestMember, deleteMember } from '../support/chapters';
+import { createGroupChat, fetchParticipant } from '../support/chats';
 import { uploadTestPhoto } from '../support/media';
 import { createTestProject } from '../support/projects';
 import { insertTestChapter, insertTestFollow } from '../support/relationships';
@@ -150,5 +152,26 @@ describe('moderate reinstate', () => {
     await runCommand(server, 'reinstate', user.handle);
 
     assert.deepEqual(await listPathsContaining(viewer, paths, marker), paths);
+  });
+});
+
+describe('last-admin promotion', () => {
+  it('skips a suspended Chapter member', async () => {
+    const { chapterId, admin, member } = await createTestChapter(server);
+    const newerMember = await createTestMember(server, admin, chapterId);
+    await runCommand(server, 'suspend', member.handle);
+
+    await deleteMember(admin, chapterId).expect(204);
+
+    assert.equal((await newerMember.client.get(`/chapters/${chapterId}`)).body.role, 'admin');
+  });
+
+  it('skips a suspended group member', async () => {
+    const { id, path, admin, member, otherMember } = await createGroupChat(server);
+    await runCommand(server, 'suspend', member.handle);
+
+    await admin.client.delete(`${path}/participants/${admin.id}`).expect(204);
+
+    assert.equal((await fetchParticipant(otherMember, id, otherMember))?.role, 'admin');
   });
 });
