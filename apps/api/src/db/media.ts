@@ -70,26 +70,6 @@ export async function lockOwnMediaKeys(
   return rows.map((row) => row.key);
 }
 
-export async function deleteUnattachedMedia(
-  client: Queryable,
-  createdBefore: Date,
-  maxRowCount: number,
-): Promise<StoredMedia[]> {
-  const { rows } = await client.query<StoredMedia>(
-    `DELETE FROM media
-     WHERE key IN (
-       SELECT key
-       FROM media
-       WHERE created_at <= $1 AND ${UNATTACHED_MEDIA_CONDITION}
-       LIMIT $2
-       FOR UPDATE SKIP LOCKED
-     )
-     RETURNING ${MEDIA_COLUMNS}`,
-    [createdBefore, maxRowCount],
-  );
-  return rows;
-}
-
 export async function deleteUnattachedUploads(client: Queryable, uploaderId: string): Promise<StoredMedia[]> {
   const { rows } = await client.query<StoredMedia>(
     `DELETE FROM media
