@@ -22,8 +22,9 @@ export const postInputSchema = postFieldsSchema
     photoKeys: z
       .array(mediaKeySchema, 'photoKeys must be a list of media keys.')
       .max(LIMITS.postPhotoCount, `Add up to ${LIMITS.postPhotoCount} photos.`)
-      .default([]),
-    clientId: clientIdSchema.optional(),
+      .nullish()
+      .transform((photoKeys) => photoKeys ?? []),
+    clientId: clientIdSchema,
   })
   .refine(hasPostContent, { path: ['text'], error: 'Write something, add a photo or link a project.' });
 export type PostInput = z.infer<typeof postInputSchema>;

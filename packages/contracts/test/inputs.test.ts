@@ -11,6 +11,7 @@ import {
   messageBodySchema,
   optionalYearSchema,
   peopleFilterSchema,
+  postInputSchema,
   profileInputSchema,
   signInCodeSchema,
 } from '../src';
@@ -82,5 +83,9 @@ describe('a pasted profile link', () => {
 describe('null in an optional field of a create request', () => {
   it('counts as no clientId', () => {
     assert.equal(chapterInputSchema.parse({ name: 'Timber', clientId: null }).clientId, undefined);
+  });
+
+  it('counts as no photos', () => {
+    assert.deepEqual(postInputSchema.parse({ text: 'Topped out', photoKeys: null }).photoKeys, []);
   });
 });

@@ -5,7 +5,7 @@ import { buildProjectAccessCondition } from './projectVisibility';
 
 // Each expression describes the current `messages` row. The arguments are SQL expressions.
 
-export function buildDisplayNameExpression(userId: string): string {
+function buildDisplayNameExpression(userId: string): string {
   return `coalesce((SELECT display_name FROM profiles WHERE profiles.user_id = ${userId}), '${DELETED_USER_NAME}')`;
 }
 

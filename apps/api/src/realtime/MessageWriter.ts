@@ -19,7 +19,7 @@ export function sendReply({ connection, input: { clientId } }: Send, result: Sen
   if (result.outcome === 'notParticipant') {
     connection.sendError(createConversationNotFoundError(), clientId);
   } else if (result.outcome === 'readOnly') {
-    connection.sendError(new HttpError(403, 'forbidden', 'You can’t send messages in this chat.'), clientId);
+    connection.sendError(new HttpError(403, 'forbidden', 'You cannot send messages in this chat.'), clientId);
   } else {
     const { id, sequence, createdAt } = result;
     connection.sendEvent({ type: 'ack', clientId, id, status: 'sent', sequence, createdAt });

@@ -16,6 +16,7 @@ import { createNotFoundError, HttpError } from '../lib/errors';
 import { buildPage, type PageQuery } from '../lib/pagination';
 import type { ServerContext } from '../types/context';
 import { recordActivity } from './activity';
+import { createBlockedError, createFieldError, createForbiddenError, createProfileNotFoundError } from './errors';
 import { canViewProfile } from './profiles';
 import { getOwnProject } from './projects';
 
@@ -33,11 +34,11 @@ async function getContributor(client: Queryable, contributorId: string, userId: 
 async function requireEligibleMember(client: Queryable, ownerId: string, memberId: string): Promise<void> {
   if (memberId === ownerId) {
     const message = 'This is your own project. Choose someone who worked on it with you.';
-    throw new HttpError(422, 'invalid_input', message, { fields: { userId: message } });
+    throw createFieldError('invalid_input', 'userId', message);
   }
   const access = await findProfileAccess(client, memberId, ownerId);
-  if (!access) throw createNotFoundError('This profile is not available.');
-  if (access.isBlocked) throw new HttpError(403, 'blocked', 'You cannot add this person.');
+  if (!access) throw createProfileNotFoundError();
+  if (access.isBlocked) throw createBlockedError('You cannot add this person.');
 }
 
 /** Adds a pending contributor and asks that member to confirm. */
@@ -77,8 +78,8 @@ export async function confirmContributor(
 ): Promise<Contributor> {
   return runTransaction(pool, async (client) => {
     const { ownerId, isBlocked } = await getContributorRow(client, contributorId, userId);
-    if (userId === ownerId) throw new HttpError(403, 'forbidden', 'Only the person you added can confirm this.');
-    if (isBlocked) throw new HttpError(403, 'blocked', 'You cannot join this team.');
+    if (userId === ownerId) throw createForbiddenError('Only the person you added can confirm this.');
+    if (isBlocked) throw createBlockedError('You cannot join this team.');
 
     // Serializes this write with the deletion of the project or of its owner's account.
     await lockUser(client, ownerId);

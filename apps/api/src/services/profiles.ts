@@ -18,10 +18,10 @@ import { buildPage } from '../lib/pagination';
 import { DAY_MS } from '../lib/time';
 import { buildVcard } from '../lib/vcard';
 import type { ServerContext } from '../types/context';
+import { createProfileNotFoundError } from './errors';
 import { claimChosenHandle, claimGeneratedHandle, retireHandle } from './handles';
 import { requireOwnMedia } from './media';
 
-const PROFILE_NOT_FOUND = 'This profile is not available.';
 const DEFAULT_FIELDS = { headline: '', location: '', avatarKey: null, credentials: [], isPublic: true };
 
 function markExpiredCredentials(credentials: CredentialInput[], now: Date): Credential[] {
@@ -60,7 +60,7 @@ export async function getProfile(
   viewerId: string | null,
 ): Promise<Profile | RestrictedProfile> {
   const row = await findProfile(context.pool, userId, viewerId);
-  if (!row) throw createNotFoundError(PROFILE_NOT_FOUND);
+  if (!row) throw createProfileNotFoundError();
   if (userId === viewerId) return buildOwnProfile(context, row);
   if (row.hasAccess) return buildProfile(context, row);
   return { userId, handle: row.handle, displayName: row.displayName, avatarUrl: row.avatarUrl, isPublic: false };
@@ -68,14 +68,14 @@ export async function getProfile(
 
 export async function getOwnProfile(context: ServerContext, userId: string): Promise<OwnProfile> {
   const row = await findProfile(context.pool, userId, userId);
-  if (!row) throw createNotFoundError(PROFILE_NOT_FOUND);
+  if (!row) throw createProfileNotFoundError();
   return buildOwnProfile(context, row);
 }
 
 /** Returns false for a private profile that the viewer may not see. Throws 404 for a missing or blocked one. */
 export async function canViewProfile(client: Queryable, userId: string, viewerId: string | null): Promise<boolean> {
   const access = await findProfileAccess(client, userId, viewerId);
-  if (!access || access.isBlocked) throw createNotFoundError(PROFILE_NOT_FOUND);
+  if (!access || access.isBlocked) throw createProfileNotFoundError();
   return access.hasAccess;
 }
 

@@ -13,6 +13,7 @@ import { postMedia, uploadTestPhoto } from '../support/media';
 import { createTestPost } from '../support/posts';
 import { createTestProject } from '../support/projects';
 import { insertTestChapter } from '../support/relationships';
+import { runCommand } from '../support/safety';
 import { startTestServer } from '../support/server';
 import { createTestUser, putProfile, type TestUser } from '../support/users';
 
@@ -151,6 +152,22 @@ for (const { kind, route, createItem, title, subtitle } of SHARED_KINDS) {
       const { sender, recipient, refId, ack } = await shareOwnPrivateItem();
 
       await sender.client.delete(`/messages/${ack.id}`);
+
+      await recipient.client.get(`${route}/${refId}`).expect(404);
+    });
+
+    it('stops granting access once the owner blocks the recipient', async () => {
+      const { sender, recipient, refId } = await shareOwnPrivateItem();
+
+      await sender.client.put(`/blocks/${recipient.id}`).expect(204);
+
+      await recipient.client.get(`${route}/${refId}`).expect(404);
+    });
+
+    it('stops granting access once the owner is suspended', async () => {
+      const { sender, recipient, refId } = await shareOwnPrivateItem();
+
+      await runCommand(server, 'suspend', sender.handle);
 
       await recipient.client.get(`${route}/${refId}`).expect(404);
     });

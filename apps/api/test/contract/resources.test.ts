@@ -19,7 +19,7 @@ const CONVERSATION_FIELDS =
 const FIELDS_BY_RESOURCE_PATH = {
   '/me': 'id email profile',
   '/me/card': 'userId template accentHex shownFields phone email website logoKey',
-  '/me/notification-prefs': 'pushEnabled categories',
+  '/me/notification-prefs': 'userId pushEnabled categories',
   [`/profiles/${peer.id}`]: `${USER_FIELDS} profession headline location credentials isPublic publicUrl card projectCount followerCount followingCount isFollowing projects`,
   [`/projects/${projectId}`]: `${PROJECT_FIELDS} contributors`,
   [`/posts/${postId}`]: POST_FIELDS,

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { listActivityKinds } from '../support/notifications';
 import { createTestPost } from '../support/posts';
 import { insertTestBlock, insertTestChapter } from '../support/relationships';
 import { startTestServer } from '../support/server';
@@ -16,11 +17,6 @@ async function createPostWithViewer(authorFields: object = {}) {
 async function getLikeState(viewer: TestUser, postId: string) {
   const { body } = await viewer.client.get(`/posts/${postId}`).expect(200);
   return { likeCount: body.likeCount, isLiked: body.isLiked };
-}
-
-async function listActivityKinds(user: TestUser) {
-  const { body } = await user.client.get('/me/activity').expect(200);
-  return body.items.map((item: { kind: string }) => item.kind);
 }
 
 describe('PUT /posts/:id/like', () => {

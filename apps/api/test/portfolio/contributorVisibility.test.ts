@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { createConfirmedTeam, createPendingTeam, type TestTeam } from '../support/contributors';
+import { listActivityKinds } from '../support/notifications';
 import { insertTestBlock, insertTestChapter } from '../support/relationships';
 import { startTestServer } from '../support/server';
 import { createTestUser, type TestUser } from '../support/users';
@@ -22,11 +23,6 @@ async function listViewsWithRole({ owner, member, project, contributor }: TestTe
   return Object.entries(responses)
     .filter(([, response]) => response.text.includes(contributor.role))
     .map(([viewName]) => viewName);
-}
-
-async function listActivityKinds(user: TestUser) {
-  const { body } = await user.client.get('/me/activity').expect(200);
-  return body.items.map((activity: { kind: string }) => activity.kind);
 }
 
 describe('a pending contributor', () => {

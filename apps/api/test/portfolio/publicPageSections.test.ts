@@ -3,6 +3,7 @@ import { describe, it } from 'node:test';
 import { LIMITS } from '@tiebeam/contracts';
 import { createConfirmedTeam, postContributor } from '../support/contributors';
 import { createTestProject } from '../support/projects';
+import { createTestRecommendation } from '../support/recommendations';
 import { startTestServer } from '../support/server';
 import { createTestUser, type TestUser } from '../support/users';
 
@@ -19,9 +20,7 @@ async function followLink(path: string, linkText: string) {
 }
 
 async function createRecommendation(subject: TestUser, text: string) {
-  const author = await createTestUser(server);
-  const body = { subjectId: subject.id, text, relationship: 'client' };
-  return (await author.client.post('/recommendations').send(body).expect(201)).body;
+  return createTestRecommendation(await createTestUser(server), subject, { text });
 }
 
 describe('project teams on the public pages', () => {

@@ -46,3 +46,7 @@ export function waitForViewingState({ context }: TemporaryServer, userId: string
 export async function listActivities(user: TestUser): Promise<Activity[]> {
   return (await user.client.get('/me/activity').expect(200)).body.items;
 }
+
+export async function listActivityKinds(user: TestUser) {
+  return (await listActivities(user)).map((activity) => activity.kind);
+}
