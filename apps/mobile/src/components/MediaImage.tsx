@@ -1,7 +1,6 @@
-import { PHOTO_WIDTHS } from '@tiebeam/contracts';
 import { Image, type ImageProps } from 'expo-image';
 import { useMemo, type ReactElement } from 'react';
-import { PixelRatio } from 'react-native';
+import { buildPhotoVariantPath } from '../lib/photoVariants';
 import { useAdapters } from '../state/AdaptersContext';
 import { useSession } from '../state/SessionContext';
 
@@ -13,11 +12,10 @@ type Props = Omit<ImageProps, 'source'> & {
 };
 
 /** Loads the smallest stored copy of a photo that is sharp at `displayWidth`. */
-export function MediaImage({ path, displayWidth = Infinity, ...imageProps }: Props): ReactElement {
+export function MediaImage({ path, displayWidth, ...imageProps }: Props): ReactElement {
   const { serverUrl } = useAdapters();
   const { authHeaders } = useSession();
-  const variantWidth = PHOTO_WIDTHS.find((width) => width >= displayWidth * PixelRatio.get());
-  const variantPath = variantWidth ? `${path}?width=${variantWidth}` : path;
+  const variantPath = buildPhotoVariantPath(path, displayWidth);
   const source = useMemo(
     () => ({ uri: serverUrl + variantPath, headers: authHeaders, cacheKey: variantPath }),
     [serverUrl, variantPath, authHeaders],

@@ -1,7 +1,7 @@
 import type { QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query';
 import type { Conversation, Message, Page } from '@tiebeam/contracts';
 import { fetchConversationPage, fetchMessagePage } from '../api/chat';
-import type { ApiClient } from '../api/client';
+import type { HttpClient } from '../api/client';
 import type { Cursor, PagedData } from '../queryData';
 import { chatKeys } from '../queryKeys/chat';
 import { mergeHistories, type MessageHistory } from './messageCache';
@@ -11,7 +11,7 @@ type PagedQueryOptions<Item> = UseInfiniteQueryOptions<Page<Item>, Error, PagedD
 
 const PAGING_OPTIONS = { initialPageParam: null, getNextPageParam: (page: Page<unknown>): Cursor => page.nextCursor };
 
-export function buildConversationListOptions(api: ApiClient, query: string): PagedQueryOptions<Conversation> {
+export function buildConversationListOptions(api: HttpClient, query: string): PagedQueryOptions<Conversation> {
   return {
     ...LIVE_QUERY_OPTIONS,
     ...PAGING_OPTIONS,
@@ -20,7 +20,7 @@ export function buildConversationListOptions(api: ApiClient, query: string): Pag
   };
 }
 
-export function buildMessageHistoryOptions(api: ApiClient, conversationId: string): PagedQueryOptions<Message> {
+export function buildMessageHistoryOptions(api: HttpClient, conversationId: string): PagedQueryOptions<Message> {
   return {
     ...LIVE_QUERY_OPTIONS,
     ...PAGING_OPTIONS,
