@@ -1,7 +1,8 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import type { UserSummary } from '@tiebeam/contracts';
 import { useCallback } from 'react';
 import { createBlock, deleteBlock, fetchBlockedUserPage } from '../lib/api/safety';
+import { confirmDestructiveAction } from '../lib/dialogs';
 import { safetyKeys } from '../lib/queryKeys/safety';
 import { useOverlay } from '../state/OverlayContext';
 import { useSession } from '../state/SessionContext';
@@ -28,15 +29,27 @@ export function useBlockUser(): (userId: string) => Promise<void> {
   );
 }
 
-export function useUnblockUser(): UseMutationResult<void, Error, UserSummary> {
+/** `pendingUserId` identifies the user whose unblock request is in flight. */
+export function useUnblockUser(): { confirmUnblock(user: UserSummary): void; pendingUserId: string | null } {
   const { api, queryClient } = useSession();
   const { showToast, showError } = useOverlay();
-  return useMutation({
-    mutationFn: (user) => deleteBlock(api, user.userId),
+  const unblockUser = useMutation({
+    mutationFn: (user: UserSummary) => deleteBlock(api, user.userId),
     onSuccess(_result, user) {
       showToast(`Unblocked ${user.displayName}`);
       void queryClient.invalidateQueries();
     },
     onError: showError,
   });
+
+  function confirmUnblock(user: UserSummary): void {
+    confirmDestructiveAction({
+      title: `Unblock ${user.displayName}?`,
+      message: 'They will be able to find, follow and message you again.',
+      confirmLabel: 'Unblock',
+      onConfirm: () => unblockUser.mutate(user),
+    });
+  }
+
+  return { confirmUnblock, pendingUserId: unblockUser.isPending ? unblockUser.variables.userId : null };
 }

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useUnreadMessageCount } from '../hooks/useConversations';
 import { useIncomingLinks } from '../hooks/useIncomingLinks';
-import { usePushNotifications } from '../hooks/usePushNotifications';
+import { usePushHandling } from '../hooks/usePushHandling';
 import { ChapterListScreen } from '../screens/chapters/ChapterListScreen';
 import { ChatListScreen } from '../screens/chat/ChatListScreen';
 import { FeedScreen } from '../screens/feed/FeedScreen';
@@ -16,7 +16,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function TabNavigator(): ReactElement {
   // These navigate, so they run in the one screen that is mounted for as long as the member is signed in.
   useIncomingLinks();
-  usePushNotifications();
+  usePushHandling();
   const unreadMessageCount = useUnreadMessageCount();
 
   return (

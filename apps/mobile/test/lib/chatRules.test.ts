@@ -1,10 +1,11 @@
 import { LIMITS, type Conversation, type Message, type Participant } from '@tiebeam/contracts';
 import { prepareAttachment } from '../../src/lib/chat/attachments';
+import { formatLastMessage } from '../../src/lib/chat/chatFormatting';
 import { computeRestingPosition, CHAT_HEAD_SIZE } from '../../src/lib/chat/chatHeadLayout';
 import { getPresenceEndTime, hasMatchingName, isReadByAll } from '../../src/lib/chat/conversations';
 import { listMessages, mergeHistories } from '../../src/lib/chat/messageCache';
 import { splitTextByLinks } from '../../src/lib/textLinks';
-import { buildThreadRows } from '../../src/lib/chat/threadRows';
+import { buildMessageListRows } from '../../src/lib/chat/messageListRows';
 import { fakeFileStorage } from '../support/files';
 
 const OWN_USER_ID = '1';
@@ -60,11 +61,11 @@ describe('mergeHistories', () => {
   });
 });
 
-describe('buildThreadRows', () => {
+describe('buildMessageListRows', () => {
   it('starts a day at the first message of each date', () => {
     const messages = [buildMessage(3, { createdAt: '2027-01-08T12:00:00.000Z' }), buildMessage(2), buildMessage(1)];
 
-    const rows = buildThreadRows(buildGroup(), messages, [], OWN_USER_ID);
+    const rows = buildMessageListRows(buildGroup(), messages, [], OWN_USER_ID);
 
     expect(rows.map(({ dayLabel }) => dayLabel !== null)).toEqual([true, false, true]);
   });
@@ -72,7 +73,7 @@ describe('buildThreadRows', () => {
   it("names the sender on the first of another member's consecutive messages", () => {
     const messages = [buildMessage(3, { senderId: '2' }), buildMessage(2, { senderId: '2' }), buildMessage(1)];
 
-    const rows = buildThreadRows(buildGroup(), messages, [], OWN_USER_ID);
+    const rows = buildMessageListRows(buildGroup(), messages, [], OWN_USER_ID);
 
     expect(rows).toMatchObject([{ showsSenderName: false }, { showsSenderName: true }, { showsSenderName: false }]);
   });
@@ -95,6 +96,17 @@ it('counts a disconnected user as active for 2 minutes', () => {
 
 it('matches a conversation name regardless of case, accents or word order', () => {
   expect(hasMatchingName(buildGroup(), 'REV facade', OWN_USER_ID)).toBe(true);
+});
+
+it("isolates a right-to-left sender's name in the list's preview", () => {
+  const lastMessage = buildMessage(1, {
+    senderId: '2',
+    senderName: 'محمد الهاشمي',
+    kind: 'text',
+    body: 'Pour is at 7',
+  });
+
+  expect(formatLastMessage({ ...buildGroup(), lastMessage }, OWN_USER_ID)).toBe('\u2068محمد\u2069: Pour is at 7');
 });
 
 it('refuses a video above 100 MB', async () => {

@@ -100,6 +100,17 @@ describe('chat', () => {
     await waitFor(async () => expect((await fetchStoredConversation(user, conversationId)).mutedUntil).toBeNull());
   });
 
+  it('restores the input when the user lifts their block from the chat', async () => {
+    await openDirectChat();
+    await selectChatOption('Block Tomas Lindqvist');
+    await pressAlertButton('Block');
+
+    await pressButton('Unblock');
+    await pressAlertButton('Unblock');
+
+    expect(await screen.findByLabelText('Message text')).toBeOnTheScreen();
+  });
+
   it('shows that the other user is typing', async () => {
     const { peerClient } = await openDirectChat();
 

@@ -2,13 +2,20 @@ import { readFileSync } from 'node:fs';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Image } from 'expo-image';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { useVideoPlayer } from 'expo-video';
+import { Linking } from 'react-native';
+import { restartApp } from '../support/app';
 import { openDirectChat, waitForStoredMessages } from '../support/chat';
 import { setOnline } from '../support/device';
 import { createCachedFile, fakeFileTransfer } from '../support/files';
-import { pickLibraryPhotos, pressButton } from '../support/interactions';
+import { openTab, pickLibraryPhotos, pressAlertButton, pressButton } from '../support/interactions';
 import { nodeAxios } from '../support/nodeAxios';
 
 async function pickLibraryVideo(durationMs: number) {
@@ -55,6 +62,33 @@ it('aborts a cancelled upload', async () => {
   await pressButton('Cancel upload');
 
   expect(jest.mocked(fakeFileTransfer.uploadFile).mock.lastCall?.[1].signal.aborted).toBe(true);
+});
+
+it('leads to Settings when the camera is denied', async () => {
+  await openDirectChat();
+  jest.mocked(requestCameraPermissionsAsync).mockResolvedValueOnce({ granted: false } as never);
+  await pressButton('Attach');
+  await pressButton('Take photo');
+
+  await pressAlertButton('Open Settings');
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+it('sends a photo that was taken while Android destroyed the app', async () => {
+  const { peer, conversationId } = await openDirectChat();
+  jest.mocked(launchCameraAsync).mockReturnValueOnce(new Promise(() => undefined));
+  await pressButton('Attach');
+  await pressButton('Take photo');
+  await waitFor(() => expect(launchCameraAsync).toHaveBeenCalled());
+  const assets = [{ uri: createCachedFile(), width: 1, height: 1 }];
+  jest.mocked(getPendingResultAsync).mockResolvedValueOnce({ canceled: false, assets });
+
+  await restartApp();
+  await openTab('Chats');
+  await pressButton(/^Tomas Lindqvist/);
+
+  expect(await waitForStoredMessages(peer, conversationId, 2)).toMatchObject([{}, { kind: 'photo' }]);
 });
 
 it('refuses a video above 3 minutes before uploading', async () => {

@@ -8,11 +8,13 @@ import {
   fetchStoredConversation,
   openDirectChat,
   openGroupChat,
+  selectChatOption,
   typeAndSend,
 } from '../support/chat';
 import { device, setAppState, setOnline } from '../support/device';
 import { enterText, openTab, pressButton } from '../support/interactions';
 import { waitForPushRegistration } from '../support/notifications';
+import { openNodeSocket } from '../support/sockets';
 
 /** Cuts every request and socket while the phone still reports a connection. */
 function removeRouteToServer() {
@@ -22,6 +24,19 @@ function removeRouteToServer() {
 
 function setNetworkType(type: 'wifi' | 'cellular') {
   act(() => void device.events.emit('network', { isConnected: true, type }));
+}
+
+/** Makes the next socket hold its outgoing frames. Returns a function that sends them. */
+function deferNextSocketFrames() {
+  const deferredSends: (() => void)[] = [];
+  fakeAdapters.openSocket.mockImplementationOnce((...parameters) => {
+    const socket = openNodeSocket(...parameters);
+    return { ...socket, send: (frame) => void deferredSends.push(() => socket.send(frame)) };
+  });
+  return async () => {
+    await waitFor(() => expect(deferredSends).not.toHaveLength(0));
+    deferredSends.forEach((sendFrame) => sendFrame());
+  };
 }
 
 /** Opens the chat for the first time after the signal has dropped. */
@@ -100,6 +115,19 @@ describe('offline', () => {
     await launchApp();
 
     await waitFor(async () => expect((await fetchStoredConversation(user, conversationId)).unreadCount).toBe(0));
+  });
+
+  it("clears the chat head's badge when the catch-up overtakes a read receipt", async () => {
+    await readUnopenedChatOffline();
+    await screen.findByText('Hello');
+    await selectChatOption('Pop out as chat head');
+    const sendDeferredFrames = deferNextSocketFrames();
+    setOnline(true);
+    await screen.findByLabelText('Chat head: Tomas Lindqvist, 2 unread');
+
+    await sendDeferredFrames();
+
+    expect(await screen.findByLabelText('Chat head: Tomas Lindqvist')).toBeOnTheScreen();
   });
 
   it('clears the tab badge of a message that arrived in the background', async () => {

@@ -2,6 +2,7 @@ import { formatActivityAction, type Activity, type ActivityKind } from '@tiebeam
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
+import { isolateName } from '../../lib/bidi';
 import { formatRelativeTime } from '../../lib/formatting';
 import { defineStyles, radius, spacing } from '../../theme';
 import type { IconName } from '../../types/icons';
@@ -52,7 +53,7 @@ export function ActivityItem({ activity, onPress }: Props): ReactElement {
         <View style={styles.text}>
           <AppText size="small">
             <AppText size="small" weight="semibold">
-              {actor.displayName}
+              {isolateName(actor.displayName)}
             </AppText>{' '}
             {action}
           </AppText>

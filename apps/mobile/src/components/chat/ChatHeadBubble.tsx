@@ -10,7 +10,7 @@ import { useSession } from '../../state/SessionContext';
 import { palette, radius, shadows } from '../../theme';
 import { AppIcon } from '../AppIcon';
 import { CountBadge } from '../CountBadge';
-import { ConversationAvatar } from './ConversationAvatar';
+import { ChatAvatar } from './ChatAvatar';
 
 const RING_WIDTH = 2;
 const ACCESSIBILITY_ACTIONS = [
@@ -47,7 +47,7 @@ export function ChatHeadBubble({ conversation, onPress, onClose }: Props): React
           onAccessibilityAction={handleAccessibilityAction}
           style={[styles.circle, styles.bubble, bubbleStyle]}
         >
-          <ConversationAvatar conversation={conversation} size={CHAT_HEAD_SIZE - 2 * RING_WIDTH} />
+          <ChatAvatar conversation={conversation} size={CHAT_HEAD_SIZE - 2 * RING_WIDTH} />
           <CountBadge count={unreadCount} style={styles.badge} />
         </Animated.View>
       </GestureDetector>

@@ -2,6 +2,7 @@ import type { Message } from '@tiebeam/contracts';
 import type { ReactElement } from 'react';
 import { useMessageMenu } from '../../hooks/useMessageMenu';
 import { useStyles } from '../../hooks/useStyles';
+import { isolateName } from '../../lib/bidi';
 import { useSession } from '../../state/SessionContext';
 import { defineStyles, radius, spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -24,7 +25,7 @@ export function ChatMessage({ message, isRead, showsSenderName, canReply }: Prop
   if (message.deletedAt) {
     return (
       <AppText size="small" color="secondaryText" style={[styles.deletedNotice, isOwn && styles.ownDeletedNotice]}>
-        {showsSenderName ? `${message.senderName} deleted a message` : 'Message deleted'}
+        {showsSenderName ? `${isolateName(message.senderName)} deleted a message` : 'Message deleted'}
       </AppText>
     );
   }

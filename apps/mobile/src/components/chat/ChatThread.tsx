@@ -6,14 +6,13 @@ import { useFirstUnreadMessageId } from '../../hooks/useFirstUnreadMessageId';
 import { useMessages } from '../../hooks/useMessages';
 import { useReadReceipts } from '../../hooks/useReadReceipts';
 import { listMessages } from '../../lib/chat/messageCache';
-import { buildThreadRows } from '../../lib/chat/threadRows';
+import { buildMessageListRows } from '../../lib/chat/messageListRows';
 import { useSession } from '../../state/SessionContext';
-import { spacing } from '../../theme';
-import { AppText } from '../AppText';
 import { EmptyListView } from '../EmptyListView';
 import { QueryStatusView } from '../QueryStatusView';
 import { MessageInput, type MessageInputComponent } from './MessageInput';
 import { MessageList } from './MessageList';
+import { ReadOnlyNotice } from './ReadOnlyNotice';
 
 type Props = {
   conversation: Conversation;
@@ -31,7 +30,7 @@ export function ChatThread({ conversation, isVisible, InputComponent }: Props): 
   const messages = useMemo(() => listMessages(messagesQuery.data), [messagesQuery.data]);
   const firstUnreadId = useFirstUnreadMessageId(conversation, messages);
   const rows = useMemo(
-    () => buildThreadRows(conversation, messages, entries, userId, firstUnreadId),
+    () => buildMessageListRows(conversation, messages, entries, userId, firstUnreadId),
     [conversation, messages, entries, userId, firstUnreadId],
   );
   useReadReceipts(conversation, messages, isVisible);
@@ -54,9 +53,7 @@ export function ChatThread({ conversation, isVisible, InputComponent }: Props): 
         </View>
       )}
       {conversation.isReadOnly ? (
-        <AppText size="small" color="secondaryText" isCentered style={styles.readOnlyNotice}>
-          You can no longer send messages in this chat.
-        </AppText>
+        <ReadOnlyNotice conversation={conversation} />
       ) : (
         <MessageInput conversationId={conversation.id} InputComponent={InputComponent} />
       )}
@@ -66,5 +63,4 @@ export function ChatThread({ conversation, isVisible, InputComponent }: Props): 
 
 const styles = StyleSheet.create({
   placeholder: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
-  readOnlyNotice: { padding: spacing.lg },
 });

@@ -9,7 +9,7 @@ import { spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 import { PressableArea } from '../PressableArea';
-import { ConversationAvatar } from './ConversationAvatar';
+import { ChatAvatar } from './ChatAvatar';
 
 const TEXT_COLORS = {
   header: { nameColor: 'onHeader', statusColor: 'onHeaderSecondary' },
@@ -44,9 +44,9 @@ export function ChatTitle({ conversation, variant }: Props): ReactElement {
     else navigation.navigate('GroupInfo', { conversationId: conversation.id });
   }
 
-  return (
-    <PressableArea disabled={conversation.isReadOnly} onPress={openDetails} style={styles.title}>
-      <ConversationAvatar conversation={conversation} size={38} />
+  const content = (
+    <>
+      <ChatAvatar conversation={conversation} size={38} />
       <View style={styles.text}>
         <AppText weight="semibold" color={nameColor} numberOfLines={1}>
           {getConversationIdentity(conversation, userId).displayName}
@@ -58,6 +58,13 @@ export function ChatTitle({ conversation, variant }: Props): ReactElement {
         ) : null}
       </View>
       {isMuted && <AppIcon name="notifications-off-outline" size={16} color={statusColor} />}
+    </>
+  );
+  // A blocked or deleted user has no profile to open.
+  if (conversation.isReadOnly) return <View style={styles.title}>{content}</View>;
+  return (
+    <PressableArea onPress={openDetails} style={styles.title}>
+      {content}
     </PressableArea>
   );
 }

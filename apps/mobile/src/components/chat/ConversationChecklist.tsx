@@ -13,7 +13,7 @@ type Props = { query: string; selectedIds: string[]; onChange(selectedIds: strin
 export function ConversationChecklist({ query, selectedIds, onChange, onFindPeople }: Props): ReactElement {
   const { userId } = useSession();
 
-  function renderOption(conversation: Conversation): ReactElement {
+  function renderRecipient(conversation: Conversation): ReactElement {
     const isSelected = selectedIds.includes(conversation.id);
     return (
       <RecipientOption
@@ -32,7 +32,7 @@ export function ConversationChecklist({ query, selectedIds, onChange, onFindPeop
     <PagedList
       query={useConversations(query)}
       keyExtractor={(conversation) => conversation.id}
-      renderItem={({ item }) => renderOption(item)}
+      renderItem={({ item }) => renderRecipient(item)}
       emptyView={
         <EmptyListView
           icon="chatbubbles-outline"

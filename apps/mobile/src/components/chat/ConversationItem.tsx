@@ -12,7 +12,7 @@ import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 import { CountBadge } from '../CountBadge';
 import { PressableArea } from '../PressableArea';
-import { ConversationAvatar } from './ConversationAvatar';
+import { ChatAvatar } from './ChatAvatar';
 
 /** An unsent message takes precedence over the last one, so the list shows what has not arrived. */
 function usePreview(conversation: Conversation): { text: string; color: ColorName } {
@@ -53,7 +53,7 @@ export function ConversationItem({ conversation }: Props): ReactElement {
       onPress={() => navigation.navigate('Chat', { conversationId: conversation.id })}
       style={styles.row}
     >
-      <ConversationAvatar conversation={conversation} />
+      <ChatAvatar conversation={conversation} />
       <View style={styles.lines}>
         <View style={styles.line}>
           <AppText weight="semibold" numberOfLines={1} style={styles.text}>

@@ -5,7 +5,7 @@ import { View, type NativeScrollEvent } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { useStyles } from '../../hooks/useStyles';
-import type { ThreadRow } from '../../lib/chat/threadRows';
+import type { MessageListRow } from '../../lib/chat/messageListRows';
 import { defineStyles, radius, shadows, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
@@ -17,7 +17,7 @@ import { MessageRow } from './MessageRow';
 const BOTTOM_THRESHOLD = 0.2;
 const SCROLL_POSITION_OPTIONS = { startRenderingFromBottom: true, autoscrollToBottomThreshold: BOTTOM_THRESHOLD };
 
-type Props = { rows: ThreadRow[]; query: PagedQuery<Message>; canReply: boolean };
+type Props = { rows: MessageListRow[]; query: PagedQuery<Message>; canReply: boolean };
 
 function isNearBottom({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
   return contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + BOTTOM_THRESHOLD);
@@ -25,7 +25,7 @@ function isNearBottom({ contentOffset, contentSize, layoutMeasurement }: NativeS
 
 export function MessageList({ rows, query, canReply }: Props): ReactElement {
   const styles = useStyles(buildStyles);
-  const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const listRef = useRef<FlashListRef<MessageListRow>>(null);
   const [isAtBottom, setIsAtBottom] = useState(true);
   const isOnline = useIsOnline();
   const lastRow = rows.at(-1);

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { RowContent } from '../../lib/chat/threadRows';
+import type { RowContent } from '../../lib/chat/messageListRows';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { ChatMessage } from './ChatMessage';

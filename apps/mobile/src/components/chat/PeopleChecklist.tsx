@@ -35,7 +35,7 @@ export function PeopleChecklist({ query, selectedPeople, memberIds = [], onChang
     );
   }
 
-  function renderOption(person: Person): ReactElement {
+  function renderRecipient(person: Person): ReactElement {
     const isMember = memberIds.includes(person.userId);
     return (
       <RecipientOption
@@ -73,7 +73,7 @@ export function PeopleChecklist({ query, selectedPeople, memberIds = [], onChang
           ))}
         </ScrollView>
       </View>
-      <PeopleResultList query={query} renderPerson={renderOption} />
+      <PeopleResultList query={query} renderPerson={renderRecipient} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { Message } from '@tiebeam/contracts';
+import type { Conversation, Message } from '@tiebeam/contracts';
 import { chatKeys } from '../queryKeys/chat';
 import type { ChatConnection, ConnectionEvent } from './connection';
 import { advanceReadMarker, refreshInbox, updateLastMessage, updatePresence } from './conversationCache';
@@ -33,6 +33,13 @@ export function startCacheSync({ connection, queryClient, userId, closeSignal }:
     scheduleInboxRefresh();
   }
 
+  function handleReadAck(conversationId: string): void {
+    const details = queryClient.getQueryState<Conversation>(chatKeys.getDetailKey(conversationId));
+    // A catch-up that overtakes the receipt brings back the old unread count.
+    if (details?.fetchStatus === 'fetching' || details?.data?.unreadCount) refreshDetails(conversationId);
+    else scheduleInboxRefresh();
+  }
+
   function handleEvent(event: ConnectionEvent): void {
     switch (event.type) {
       case 'ready':
@@ -51,7 +58,7 @@ export function startCacheSync({ connection, queryClient, userId, closeSignal }:
         if (event.userId === userId) refreshDetails(event.conversationId);
         break;
       case 'readAck':
-        scheduleInboxRefresh();
+        handleReadAck(event.conversationId);
         break;
       case 'presence':
         updatePresence(queryClient, event);

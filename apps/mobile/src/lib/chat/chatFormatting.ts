@@ -1,6 +1,7 @@
 import { formatMessagePreview, INDEFINITE_MUTE_END, type Conversation } from '@tiebeam/contracts';
 import dayjs from 'dayjs';
 import type { OutboxEntry } from '../../types/outbox';
+import { isolateName } from '../bidi';
 
 // Follows the 12-hour or 24-hour convention of the phone's locale.
 const CLOCK_FORMAT = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
@@ -9,8 +10,8 @@ function countDaysSince(time: string): number {
   return dayjs().startOf('day').diff(dayjs(time).startOf('day'), 'day');
 }
 
-function getFirstName(displayName: string): string {
-  return displayName.replace(/\s.*/, '');
+function formatFirstName(displayName: string): string {
+  return isolateName(displayName.replace(/\s.*/, ''));
 }
 
 export function formatClockTime(time: string): string {
@@ -18,7 +19,7 @@ export function formatClockTime(time: string): string {
 }
 
 /** Returns "Today", "Yesterday", "Monday", or the date from a week on. */
-export function formatDayLabel(time: string): string {
+export function formatDayHeading(time: string): string {
   const dayCount = countDaysSince(time);
   if (dayCount <= 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';
@@ -27,7 +28,7 @@ export function formatDayLabel(time: string): string {
 }
 
 export function formatConversationTime(time: string): string {
-  return countDaysSince(time) <= 0 ? formatClockTime(time) : formatDayLabel(time);
+  return countDaysSince(time) <= 0 ? formatClockTime(time) : formatDayHeading(time);
 }
 
 export function formatMuteStatus(mutedUntil: string): string {
@@ -52,7 +53,7 @@ export function formatLastMessage({ kind, lastMessage }: Conversation, ownUserId
   const preview = formatMessagePreview(lastMessage);
   if (senderId === ownUserId) return `You: ${preview}`;
   if (kind === 'direct') return preview;
-  return `${senderId ? getFirstName(senderName) : senderName}: ${preview}`;
+  return `${senderId ? formatFirstName(senderName) : senderName}: ${preview}`;
 }
 
 /** Returns a line such as "Rosa is typing…", or null when `displayNames` is empty. */
@@ -60,5 +61,5 @@ export function formatTypingStatus(kind: Conversation['kind'], displayNames: str
   if (!displayNames[0]) return null;
   if (kind === 'direct') return 'Typing…';
   if (displayNames.length > 1) return `${displayNames.length} people are typing…`;
-  return `${getFirstName(displayNames[0])} is typing…`;
+  return `${formatFirstName(displayNames[0])} is typing…`;
 }

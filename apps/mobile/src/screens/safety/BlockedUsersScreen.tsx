@@ -1,4 +1,3 @@
-import type { UserSummary } from '@tiebeam/contracts';
 import type { ReactElement } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { Divider } from '../../components/Divider';
@@ -7,20 +6,10 @@ import { PagedList } from '../../components/PagedList';
 import { PersonItem } from '../../components/PersonItem';
 import { StackScreenLayout } from '../../components/StackScreenLayout';
 import { useBlockedUsers, useUnblockUser } from '../../hooks/useBlocks';
-import { confirmDestructiveAction } from '../../lib/dialogs';
 
 export function BlockedUsersScreen(): ReactElement {
   const blockedUsersQuery = useBlockedUsers();
-  const unblockUser = useUnblockUser();
-
-  function confirmUnblock(user: UserSummary): void {
-    confirmDestructiveAction({
-      title: `Unblock ${user.displayName}?`,
-      message: 'They will be able to find, follow and message you again.',
-      confirmLabel: 'Unblock',
-      onConfirm: () => unblockUser.mutate(user),
-    });
-  }
+  const { confirmUnblock, pendingUserId } = useUnblockUser();
 
   return (
     <StackScreenLayout title="Blocked">
@@ -38,7 +27,7 @@ export function BlockedUsersScreen(): ReactElement {
                 label="Unblock"
                 accessibilityLabel={`Unblock ${user.displayName}`}
                 variant="outlined"
-                isBusy={unblockUser.isPending && unblockUser.variables.userId === user.userId}
+                isBusy={pendingUserId === user.userId}
                 onPress={() => confirmUnblock(user)}
               />
             }

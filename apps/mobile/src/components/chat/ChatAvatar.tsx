@@ -11,7 +11,7 @@ import { UserAvatar } from '../UserAvatar';
 type Props = { conversation: Conversation; size?: number };
 
 /** Decorative: the control around it announces the name and the presence. */
-export function ConversationAvatar({ conversation, size }: Props): ReactElement {
+export function ChatAvatar({ conversation, size }: Props): ReactElement {
   const styles = useStyles(buildStyles);
   const { userId } = useSession();
   const isPeerActive = useIsPeerActive(conversation);

@@ -1,6 +1,6 @@
 import type { Conversation, Message } from '@tiebeam/contracts';
 import type { OutboxEntry } from '../../types/outbox';
-import { formatDayLabel } from './chatFormatting';
+import { formatDayHeading } from './chatFormatting';
 import { findParticipant, isReadByAll } from './conversations';
 
 type StoredMessageContent = { message: Message; isRead: boolean; showsSenderName: boolean };
@@ -12,26 +12,26 @@ export type RowContent = (StoredMessageContent | { entry: OutboxEntry }) & {
 };
 
 /** `key` stays the same when an outbox entry becomes a message. */
-export type ThreadRow = RowContent & { key: string };
+export type MessageListRow = RowContent & { key: string };
 
 function buildDayLabel(previousTime: string | undefined, time: string): string | null {
   const isSameDay = previousTime && new Date(previousTime).toDateString() === new Date(time).toDateString();
-  return isSameDay ? null : formatDayLabel(time);
+  return isSameDay ? null : formatDayHeading(time);
 }
 
 /** Returns the rows of a chat, oldest first: the server's `messages`, given newest first, then the unsent `entries`. */
-export function buildThreadRows(
+export function buildMessageListRows(
   conversation: Conversation,
   messages: Message[],
   entries: OutboxEntry[],
   ownUserId: string,
   firstUnreadId?: string,
-): ThreadRow[] {
+): MessageListRow[] {
   // The cache can still hold messages from an earlier membership of the group.
   const joinedSequence = findParticipant(conversation, ownUserId)?.joinedSequence ?? 0;
   const visibleMessages = messages.filter((message) => message.sequence > joinedSequence).reverse();
 
-  const rows = visibleMessages.map((message, index): ThreadRow => {
+  const rows = visibleMessages.map((message, index): MessageListRow => {
     const previousMessage = visibleMessages[index - 1];
     const isOwn = message.senderId === ownUserId;
     const dayLabel = buildDayLabel(previousMessage?.createdAt, message.createdAt);

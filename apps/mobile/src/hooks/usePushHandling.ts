@@ -32,7 +32,7 @@ function usePushRegistration(): void {
 }
 
 /** Registers the push token, shows pushes in the foreground, and opens the screen of a tapped notification. */
-export function usePushNotifications(): void {
+export function usePushHandling(): void {
   const { pushNotifications } = useAdapters();
   const { userId, queryClient } = useSession();
   const openNotification = useOpenNotification();
