@@ -56,6 +56,16 @@ it('prompts a visitor without JavaScript to sign in before following', async () 
   assert.equal(await page.getByRole('heading', { level: 1 }).innerText(), 'Sign in to follow or message Maya Okafor');
 });
 
+it('loads 320 px covers on a phone with a 3x screen', async () => {
+  const page = await openPage('/u/priya_raman', { deviceScaleFactor: 3 });
+  const cover = page.locator('.project-grid img').first();
+
+  await cover.scrollIntoViewIfNeeded();
+  await cover.evaluate((image: HTMLImageElement) => image.decode());
+
+  assert.match(await cover.evaluate((image: HTMLImageElement) => image.currentSrc), /width=320$/);
+});
+
 it('leaves the buttons off a printed profile', async () => {
   const page = await openPage('/u/maya_okafor');
 
