@@ -114,13 +114,27 @@ describe('PUT /chapters/:id', () => {
 });
 
 describe('DELETE /chapters/:id', () => {
-  it('deletes the content of the Chapter', async () => {
-    const { admin, member, chapterId, file, event } = await createFilledChapter();
+  it('removes the Chapter from the list of a member', async () => {
+    const { admin, member, chapterId } = await createFilledChapter();
 
     await admin.client.delete(`/chapters/${chapterId}`).expect(204);
 
     assert.deepEqual(await listAllItems(member, '/chapters'), []);
+  });
+
+  it('ends access to its files', async () => {
+    const { admin, member, chapterId, file } = await createFilledChapter();
+
+    await admin.client.delete(`/chapters/${chapterId}`).expect(204);
+
     assert.equal((await member.client.get(`/media/${file.storageKey}`)).status, 404);
+  });
+
+  it('deletes its events', async () => {
+    const { admin, member, chapterId, event } = await createFilledChapter();
+
+    await admin.client.delete(`/chapters/${chapterId}`).expect(204);
+
     assert.equal((await member.client.get(`/events/${event.id}`)).status, 404);
   });
 });
