@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { isVideoTooLong, VIDEO_DURATION_ERROR } from '@tiebeam/contracts';
+import { isVideoTooLong, MEGABYTE, VIDEO_DURATION_ERROR } from '@tiebeam/contracts';
 import {
   Conversion,
   FilePathSource,
@@ -20,6 +20,9 @@ import { isMediaDataTruncated } from './mp4Boxes';
 // Over twice the frames of the longest video at 240 per second. A damaged index can declare millions.
 const MAX_PACKET_COUNT = 100_000;
 
+// The library's defaults, 16 MB per write and an 8 MB read cache, add up over concurrent uploads.
+const BUFFER_BYTES = MEGABYTE;
+
 // The library would otherwise print a console warning for each unusual box in an upload.
 Logging.level = LogLevel.Silent;
 
@@ -37,7 +40,7 @@ async function buildTrackOptions(track: InputTrack): Promise<{ maximumPacketCoun
 async function remuxTracks(input: Input, outputPath: string): Promise<void> {
   // With the index at the start of the file, playback begins without a second request.
   const format = new Mp4OutputFormat({ fastStart: 'reserve' });
-  const output = new Output({ format, target: new FilePathTarget(outputPath) });
+  const output = new Output({ format, target: new FilePathTarget(outputPath, { chunkSize: BUFFER_BYTES }) });
   try {
     // Only the primary tracks: an iPhone adds a spatial audio track that cannot be copied.
     const conversion = await Conversion.init({
@@ -59,7 +62,7 @@ async function remuxTracks(input: Input, outputPath: string): Promise<void> {
 /** Remuxes the video into an MP4 file without its tags and metadata tracks, which can hold a location. */
 export async function processVideo(inputPath: string, outputDirectory: string): Promise<ProcessedMedia> {
   // A read-ahead can fail after the input is disposed, which by default would end the process.
-  const source = new FilePathSource(inputPath, { handleUnhandledError: () => undefined });
+  const source = new FilePathSource(inputPath, { maxCacheSize: BUFFER_BYTES, handleUnhandledError: () => undefined });
   const input = new Input({ source, formats: [MP4, QTFF] });
   try {
     const videoTrack = await input.getPrimaryVideoTrack();
