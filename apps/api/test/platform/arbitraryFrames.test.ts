@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { describe, it } from 'node:test';
 import fastCheck, { type Arbitrary } from 'fast-check';
-import { arbitraryJson, assertProperty, createMutation } from '../support/arbitraries';
+import { arbitraryJson, assertProperty, createMutation, listFieldMutations } from '../support/arbitraries';
 import { createRouteFixture } from '../support/routeFixture';
 import { startTestServer } from '../support/server';
 import { openTestSocket } from '../support/sockets';
@@ -31,11 +31,11 @@ function serializeFrame(frame: unknown) {
   return JSON.stringify(frame).replace(CLIENT_ID_PLACEHOLDER, randomUUID());
 }
 
-function testFrames(subject: string, frames: Arbitrary<string | Uint8Array>) {
+function testFrames(subject: string, frames: Arbitrary<string | Uint8Array>, examples: string[] = []) {
   it(`${subject} causes no internal error`, async () => {
     const { webSocket, events, sendEvent, listEvents } = await openTestSocket(server, callers.owner);
 
-    await assertProperty(subject, frames, 25, async (frame) => {
+    async function checkFrame(frame: string | Uint8Array) {
       events.length = 0;
       webSocket.send(frame);
       // Frames are handled in order, so the reply to this valid one follows any error for `frame`.
@@ -49,7 +49,9 @@ function testFrames(subject: string, frames: Arbitrary<string | Uint8Array>) {
         listEvents('error').filter(({ isRetryable }) => isRetryable),
         [],
       );
-    });
+    }
+
+    await assertProperty(subject, frames, 15, checkFrame, examples);
   });
 }
 
@@ -58,7 +60,11 @@ describe('arbitrary frames', () => {
   testFrames('any JSON value', arbitraryJson.map(serializeFrame));
 
   for (const [name, frame] of Object.entries(validFrames)) {
-    testFrames(`a nearly valid ${name} frame`, createMutation(frame).map(serializeFrame));
+    testFrames(
+      `a nearly valid ${name} frame`,
+      createMutation(frame).map(serializeFrame),
+      listFieldMutations(frame).map(serializeFrame),
+    );
   }
 
   const mergedFrames = fastCheck.shuffledSubarray(Object.values(validFrames), { minLength: 2 });

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { describe, it } from 'node:test';
 import fastCheck, { type Arbitrary } from 'fast-check';
 import type supertest from 'supertest';
-import { arbitraryText, assertProperty, createMutation } from '../support/arbitraries';
+import { arbitraryText, assertProperty, createMutation, listFieldMutations } from '../support/arbitraries';
 import { createImage, postMedia } from '../support/media';
 import { createRouteFixture } from '../support/routeFixture';
 import { sendRouteRequest, type RouteCase } from '../support/routeRequests';
@@ -35,11 +35,16 @@ async function assertNoServerError(request: supertest.Test) {
   assert.ok(status < 500, `${request.method} ${request.url} returned ${status}: ${text}`);
 }
 
+/** The round trip through UTF-8 replaces unpaired surrogates, on which encodeURIComponent throws. */
+function encodeUrlText(text: string) {
+  return encodeURIComponent(Buffer.from(text).toString());
+}
+
 /** Percent-encodes a mutation of `value`, or gives an invalid encoding. */
 function createUrlComponent(value: unknown) {
   const encodedMutation = createMutation(value)
     .map((mutation) => (typeof mutation === 'string' ? mutation : JSON.stringify(mutation)))
-    .map((text) => encodeURIComponent(Buffer.from(text).toString()));
+    .map(encodeUrlText);
   const invalidEncoding = fastCheck.constantFrom('%', '%ff', '%ED%A0%80');
   return fastCheck.oneof({ arbitrary: encodedMutation, weight: 9 }, { arbitrary: invalidEncoding, weight: 1 });
 }
@@ -82,32 +87,45 @@ function testRequests<Value>(
   arbitrary: Arbitrary<Value>,
   runCount: number,
   sendRequest: (value: Value) => supertest.Test,
+  examples: Value[] = [],
 ) {
   it(`${subject} returns no 5xx`, () =>
-    assertProperty(subject, arbitrary, runCount, (value) => assertNoServerError(sendRequest(value))));
+    assertProperty(subject, arbitrary, runCount, (value) => assertNoServerError(sendRequest(value)), examples));
 }
 
 describe('arbitrary path parameters', () => {
   for (const routeCase of routeCases) {
     if (!routeCase.parameters) continue;
-    testRequests(routeCase.route, createParameterMutation(routeCase.parameters), 5, (parameters) =>
-      sendRouteRequest(fixture, { ...routeCase, parameters }),
+    testRequests(
+      routeCase.route,
+      createParameterMutation(routeCase.parameters),
+      3,
+      (parameters) => sendRouteRequest(fixture, { ...routeCase, parameters }),
+      listFieldMutations(routeCase.parameters).map((texts) => (texts as string[]).map(encodeUrlText)),
     );
   }
 });
 
 describe('arbitrary query strings', () => {
   for (const routeCase of routeCases.filter(({ query, cursor }) => query || cursor !== undefined)) {
-    testRequests(routeCase.route, createQueryString(routeCase), 10, (queryString) =>
-      sendRouteRequest(fixture, { ...routeCase, query: {}, cursor: undefined }).query(queryString),
+    testRequests(
+      routeCase.route,
+      createQueryString(routeCase),
+      10,
+      (queryString) => sendRouteRequest(fixture, { ...routeCase, query: {}, cursor: undefined }).query(queryString),
+      listFieldMutations(routeCase.query).map((query) => String(new URLSearchParams(query as Record<string, string>))),
     );
   }
 });
 
 describe('arbitrary cursors', () => {
   for (const routeCase of routeCases.filter(({ cursor }) => cursor !== undefined)) {
-    testRequests(routeCase.route, createMutation(routeCase.cursor), 10, (cursor) =>
-      sendRouteRequest(fixture, { ...routeCase, cursor }),
+    testRequests(
+      routeCase.route,
+      createMutation(routeCase.cursor),
+      5,
+      (cursor) => sendRouteRequest(fixture, { ...routeCase, cursor }),
+      listFieldMutations(routeCase.cursor),
     );
   }
 });
@@ -134,8 +152,12 @@ describe('arbitrary uploads', () => {
 
 describe('arbitrary bodies', () => {
   for (const routeCase of routeCases.filter(({ body }) => body)) {
-    testRequests(routeCase.route, createMutation(routeCase.body), 25, (body) =>
-      sendRouteRequest(fixture, { ...routeCase, body }),
+    testRequests(
+      routeCase.route,
+      createMutation(routeCase.body),
+      15,
+      (body) => sendRouteRequest(fixture, { ...routeCase, body }),
+      listFieldMutations(routeCase.body),
     );
   }
 

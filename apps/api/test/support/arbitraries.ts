@@ -66,13 +66,38 @@ export function createMutation(value: unknown): Arbitrary<unknown> {
   );
 }
 
-/** `name` varies the seed, so that properties with the same arbitrary receive different values. */
+function listInvalidValues(value: unknown): unknown[] {
+  if (typeof value === 'number') return [-1, 2 ** 31];
+  if (typeof value !== 'string') return [];
+  if (/^\d+$/.test(value)) return ['9223372036854775808'];
+  if (/^\d{4}-/.test(value)) return [`0000${value.slice(4)}`];
+  return [`${value}\0`, `${value}\ud800`];
+}
+
+/** Puts a value that PostgreSQL refuses into each field in turn. A short random run would miss most of these. */
+export function listFieldMutations(value: unknown): unknown[] {
+  if (Array.isArray(value)) {
+    return value.flatMap((item, index) => listFieldMutations(item).map((next) => value.with(index, next)));
+  }
+  if (!(value instanceof Object)) return listInvalidValues(value);
+  return Object.entries(value).flatMap(([name, field]) =>
+    listFieldMutations(field).map((next) => ({ ...value, [name]: next })),
+  );
+}
+
+/** Checks `examples`, then `runCount` random values. `name` varies the seed between properties. */
 export function assertProperty<Value>(
   name: string,
   arbitrary: Arbitrary<Value>,
   runCount: number,
   checkValue: (value: Value) => Promise<void>,
+  examples: Value[] = [],
 ) {
-  const parameters = { seed: fastCheck.hash(`${SEED} ${name}`), numRuns: runCount * RUN_MULTIPLIER, unbiased: true };
+  const parameters = {
+    seed: fastCheck.hash(`${SEED} ${name}`),
+    examples: examples.map((example): [Value] => [example]),
+    numRuns: examples.length + runCount * RUN_MULTIPLIER,
+    unbiased: true,
+  };
   return fastCheck.assert(fastCheck.asyncProperty(arbitrary, checkValue), parameters);
 }
