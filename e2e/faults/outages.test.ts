@@ -12,7 +12,9 @@ import { RECOVERY_TIMEOUT_MS, startSingleInstance } from './support/deployment';
 import { startFakeBucket } from './support/fakeServices';
 import { OUTAGE_KINDS } from './support/tcpProxy';
 
-const DOWNLOAD_PAUSE_MS = 12_000;
+const DOWNLOAD_PAUSE_MS = 22_000;
+// Half of the time after which the app abandons a stalled upload.
+const UPLOAD_TIMEOUT_MS = 30_000;
 
 async function listStatuses(requests: PromiseLike<{ status: number }>[]) {
   return (await Promise.all(requests)).map((response) => response.status);
@@ -42,6 +44,13 @@ describe('outages', { concurrency: 4 }, () => {
   });
 
   for (const outageKind of OUTAGE_KINDS) {
+    it(`exits on SIGTERM despite a ${outageKind} database`, { timeout: 90_000 }, async (test) => {
+      const { instance, databaseProxy } = await startSingleInstance(test);
+      databaseProxy.startOutage(outageKind);
+
+      assert.equal(await instance.stop('SIGTERM'), 0);
+    });
+
     it(`a ${outageKind} database`, async (test) => {
       const closeController = new AbortController();
       test.after(() => closeController.abort());
@@ -89,7 +98,8 @@ describe('outages', { concurrency: 4 }, () => {
       const { user } = await startSingleInstance(test, { environment });
       const key = await uploadTestFile(user);
       function sendMediaRequests() {
-        return listStatuses([user.client.get(`/media/${key}`), postMedia(user, Buffer.from('drawing'), 'file')]);
+        const upload = postMedia(user, Buffer.from('drawing'), 'file').timeout(UPLOAD_TIMEOUT_MS);
+        return listStatuses([user.client.get(`/media/${key}`), upload]);
       }
 
       proxy.startOutage(outageKind);

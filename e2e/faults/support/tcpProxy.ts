@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Server, type Socket } from 'node:net';
 
 export const LOOPBACK_HOST = '127.0.0.1';
-export const OUTAGE_KINDS = ['refusing', 'hanging'] as const;
+export const OUTAGE_KINDS = ['hanging', 'refusing'] as const;
 
 type OutageKind = (typeof OUTAGE_KINDS)[number];
 type Address = { host: string; port: number };

@@ -5,7 +5,9 @@ import { runWithTimeout } from '../lib/timeout';
 import type { MediaStore } from '../types/adapters';
 
 const CONNECTION_TIMEOUT_MS = 3000;
-// The longest silence during an upload, and the longest wait for a download to start, retries included.
+// SeaweedFS can take over 10 s to answer a write for which it must allocate a volume.
+const UPLOAD_IDLE_TIMEOUT_MS = 17_000;
+// The longest wait for a download to start, retries included.
 const RESPONSE_TIMEOUT_MS = 6000;
 // A download is also silent while the phone reads nothing, as with a buffered video or a weak signal.
 const DOWNLOAD_IDLE_TIMEOUT_MS = 120_000;
@@ -29,7 +31,7 @@ function createClient(endpoint: string, socketTimeoutMs: number): S3Client {
 }
 
 export function createS3MediaStore(bucket: string, endpoint: string): MediaStore {
-  const writeClient = createClient(endpoint, RESPONSE_TIMEOUT_MS);
+  const writeClient = createClient(endpoint, UPLOAD_IDLE_TIMEOUT_MS);
   const readClient = createClient(endpoint, DOWNLOAD_IDLE_TIMEOUT_MS);
 
   return {
