@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { darkColors } from './darkColors';
-import { lightColors, type ThemeColors } from './lightColors';
+import { darkThemeColors } from './darkThemeColors';
+import { lightThemeColors, type ThemeColors } from './lightThemeColors';
 
 export { palette } from './palette';
 export { radius } from './radius';
@@ -12,8 +12,8 @@ export type ColorName = keyof ThemeColors;
 export type Theme = { scheme: 'light' | 'dark'; colors: ThemeColors };
 
 export const THEMES: Record<Theme['scheme'], Theme> = {
-  light: { scheme: 'light', colors: lightColors },
-  dark: { scheme: 'dark', colors: darkColors },
+  light: { scheme: 'light', colors: lightThemeColors },
+  dark: { scheme: 'dark', colors: darkThemeColors },
 };
 
 /** Returns a function for `useStyles` that builds the style sheet once per theme. */

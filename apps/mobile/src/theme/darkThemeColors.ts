@@ -1,8 +1,8 @@
-import { lightColors, type ThemeColors } from './lightColors';
+import { lightThemeColors, type ThemeColors } from './lightThemeColors';
 import { palette } from './palette';
 
-export const darkColors: ThemeColors = {
-  ...lightColors,
+export const darkThemeColors: ThemeColors = {
+  ...lightThemeColors,
   header: '#0F1D31',
   primary: '#2F6DBF',
   background: palette.ink,

@@ -1,6 +1,6 @@
 import { palette } from './palette';
 
-export const lightColors = {
+export const lightThemeColors = {
   header: palette.navy,
   onHeader: palette.white,
   onHeaderSecondary: palette.paleBlue,
@@ -20,4 +20,4 @@ export const lightColors = {
   success: '#17794A',
 };
 
-export type ThemeColors = typeof lightColors;
+export type ThemeColors = typeof lightThemeColors;
