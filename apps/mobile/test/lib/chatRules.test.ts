@@ -106,7 +106,7 @@ it("isolates a right-to-left sender's name in the list's preview", () => {
     body: 'Pour is at 7',
   });
 
-  expect(formatLastMessage({ ...buildGroup(), lastMessage }, OWN_USER_ID)).toBe('\u2068محمد\u2069: Pour is at 7');
+  expect(formatLastMessage({ ...buildGroup(), lastMessage }, OWN_USER_ID)).toBe('\u200Eمحمد\u200E: Pour is at 7');
 });
 
 it('refuses a video above 100 MB', async () => {
