@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, it } from 'node:test';
+import { after, afterEach, it } from 'node:test';
 import type { Locator, Page } from 'playwright-core';
 import { createDirectChat, generateBodies, sendAcceptedMessage } from '../apps/api/test/support/chats';
 import { waitUntil } from '../apps/api/test/support/waiting';
@@ -7,7 +7,8 @@ import { startBrowserEnvironment } from './support/environment';
 
 const CLOSE_TARGET_CENTER = { x: 195, y: 742 };
 
-const { server, openApp, stopEnvironment } = await startBrowserEnvironment();
+const { server, openApp, closePages, stopEnvironment } = await startBrowserEnvironment();
+afterEach(closePages);
 after(stopEnvironment);
 
 async function openChat(email: string, peerName: string) {

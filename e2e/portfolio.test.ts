@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, it } from 'node:test';
+import { after, afterEach, it } from 'node:test';
 import decodeQrCode from 'jsqr';
 import type { Page } from 'playwright-core';
 import sharp from 'sharp';
@@ -9,7 +9,8 @@ import { createTestUser } from '../apps/api/test/support/users';
 import { waitUntil } from '../apps/api/test/support/waiting';
 import { startBrowserEnvironment } from './support/environment';
 
-const { server, openApp, openPage, stopEnvironment } = await startBrowserEnvironment();
+const { server, openApp, openPage, closePages, stopEnvironment } = await startBrowserEnvironment();
+afterEach(closePages);
 after(stopEnvironment);
 
 async function openProfileAction(email: string, actionName: string) {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, it } from 'node:test';
+import { after, afterEach, it } from 'node:test';
 import { LIMITS } from '@tiebeam/contracts';
 import decodeQrCode from 'jsqr';
 import sharp from 'sharp';
@@ -8,7 +8,8 @@ import { createTestProject } from '../apps/api/test/support/projects';
 import { createTestUser } from '../apps/api/test/support/users';
 import { startBrowserEnvironment } from './support/environment';
 
-const { server, openPage, stopEnvironment } = await startBrowserEnvironment();
+const { server, openPage, closePages, stopEnvironment } = await startBrowserEnvironment();
+afterEach(closePages);
 after(stopEnvironment);
 
 const SENTENCE = 'A cross-laminated timber house over a glazed ground floor, built in eleven months beside the creek. ';

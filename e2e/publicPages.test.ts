@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
-import { after, it } from 'node:test';
+import { after, afterEach, it } from 'node:test';
 import { createConfirmedTeam } from '../apps/api/test/support/contributors';
 import { createTestProject } from '../apps/api/test/support/projects';
 import { createTestUser } from '../apps/api/test/support/users';
 import { listAccessibilityViolations } from './support/accessibility';
 import { startBrowserEnvironment } from './support/environment';
 
-const { server, openPage, stopEnvironment } = await startBrowserEnvironment();
+const { server, openPage, closePages, stopEnvironment } = await startBrowserEnvironment();
+afterEach(closePages);
 after(stopEnvironment);
 
 const privateUser = await createTestUser(server, { isPublic: false });
@@ -32,17 +33,15 @@ const PATHS_BY_PAGE = {
 
 for (const [pageName, path] of Object.entries(PATHS_BY_PAGE)) {
   for (const colorScheme of ['light', 'dark'] as const) {
-    it(`finds no accessibility violation on the ${pageName} page in ${colorScheme}`, async (test) => {
+    it(`finds no accessibility violation on the ${pageName} page in ${colorScheme}`, async () => {
       const page = await openPage(path, { colorScheme });
-      test.after(() => page.close());
 
       assert.deepEqual(await listAccessibilityViolations(page), []);
     });
   }
 
-  it(`fits the ${pageName} page in 320 px`, async (test) => {
+  it(`fits the ${pageName} page in 320 px`, async () => {
     const page = await openPage(path, { viewport: { width: 320, height: 568 } });
-    test.after(() => page.close());
 
     assert.equal(await page.evaluate('document.documentElement.scrollWidth'), 320);
   });

@@ -44,11 +44,15 @@ export async function startBrowserEnvironment() {
     });
   }
 
+  async function closePages() {
+    await Promise.all(browser.contexts().map((context) => context.close()));
+  }
+
   async function stopEnvironment() {
     await browser.close();
     previewServer.close();
     await server.stop();
   }
 
-  return { server, openPage, openApp, stopEnvironment };
+  return { server, openPage, openApp, closePages, stopEnvironment };
 }
