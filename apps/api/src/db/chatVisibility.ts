@@ -32,8 +32,7 @@ export function buildSharedByOwnerCondition(
 
 /** True for a direct conversation across a block or with a deleted user. `participantIds` is a bigint array. */
 export function buildReadOnlyCondition(conversationKind: string, participantIds: string): string {
-  return `(
-    ${conversationKind} = 'direct'
-    AND (cardinality(${participantIds}) < 2 OR ${buildBlockCondition(`${participantIds}[1]`, `${participantIds}[2]`)})
-  )`;
+  // As a scalar subquery, the condition probes an index. Otherwise the planner may hash all blocks for each batch.
+  const isBlocked = `(SELECT ${buildBlockCondition(`${participantIds}[1]`, `${participantIds}[2]`)})`;
+  return `(${conversationKind} = 'direct' AND (cardinality(${participantIds}) < 2 OR ${isBlocked}))`;
 }

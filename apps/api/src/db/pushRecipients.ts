@@ -52,7 +52,7 @@ export async function listMessageRecipients(
              AND participants.user_id <> messages.sender_id
              AND participants.last_read_sequence < messages.sequence
              AND ${buildMessageAccessCondition('messages', 'participants.user_id')}
-             AND NOT ${buildBlockCondition('messages.sender_id', 'participants.user_id')}
+             AND NOT (SELECT ${buildBlockCondition('messages.sender_id', 'participants.user_id')})
            ORDER BY messages.id`,
     values: [messageIds, now],
   });
