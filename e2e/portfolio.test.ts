@@ -72,6 +72,13 @@ it('stores the order made by dragging a project to the top', async () => {
   const user = await createTestUser(server);
   for (const title of ['A', 'B', 'C']) await createTestProject(user, { title });
   const page = await openProfileAction(user.email, 'Reorder');
+  // The list ignores presses until it has measured its rows and positioned each one absolutely.
+  await page
+    .locator('[style*="position: absolute"]', {
+      has: page.getByLabel('Reorder C'),
+      hasNot: page.getByLabel('Reorder A'),
+    })
+    .waitFor();
   const handlePosition = { x: 325, y: 34 };
   await page.getByLabel('Reorder C').hover({ position: handlePosition });
   const firstRow = (await page.getByLabel('Reorder A').boundingBox()) ?? assert.fail('The first row is not visible');
