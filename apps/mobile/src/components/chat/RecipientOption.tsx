@@ -2,9 +2,9 @@ import type { UserSummary } from '@tiebeam/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 import { PressableArea } from '../PressableArea';
+import { SelectionMark } from '../SelectionMark';
 import { UserAvatar } from '../UserAvatar';
 
 type Props = {
@@ -36,11 +36,7 @@ export function RecipientOption({ recipient, detail, isSelected, isDisabled, onT
           {detail}
         </AppText>
       </View>
-      <AppIcon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={26}
-        color={isSelected ? 'link' : 'secondaryText'}
-      />
+      <SelectionMark isSelected={isSelected} />
     </PressableArea>
   );
 }

@@ -2,10 +2,10 @@ import { joinDetails, type Project } from '@tiebeam/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 import { PressableArea } from '../PressableArea';
 import { ProjectCover } from '../projects/ProjectCover';
+import { SelectionMark } from '../SelectionMark';
 
 type Props = { project: Project; isSelected: boolean; onToggle(): void };
 
@@ -30,11 +30,7 @@ export function SelectableProjectRow({ project, isSelected, onToggle }: Props): 
           </AppText>
         ) : null}
       </View>
-      <AppIcon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={28}
-        color={isSelected ? 'link' : 'secondaryText'}
-      />
+      <SelectionMark isSelected={isSelected} />
     </PressableArea>
   );
 }
