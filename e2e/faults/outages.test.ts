@@ -12,6 +12,7 @@ import { RECOVERY_TIMEOUT_MS, startSingleInstance } from './support/deployment';
 import { startFakeBucket } from './support/fakeServices';
 import { OUTAGE_KINDS } from './support/tcpProxy';
 
+// The pause is the input under test: it must exceed the S3 store's response and upload timeouts.
 const DOWNLOAD_PAUSE_MS = 22_000;
 // Half of the time after which the app abandons a stalled upload.
 const UPLOAD_TIMEOUT_MS = 30_000;
